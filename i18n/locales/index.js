@@ -1,0 +1,2 @@
+export { default as ar } from './ar';
+export { default as en } from './en';
