@@ -1,0 +1,87 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE, SPACING } from '../constants/tokens';
+import Button from './Button';
+import Portal from './Portal';
+import SheetFrame from './SheetFrame';
+import Text from './Text';
+
+/** `children` are mounted only while the sheet is open and its screen is focused. */
+export default function BottomSheet({
+  isOpen,
+  onClose,
+  title,
+  subtitle,
+  closeLabel,
+  hasCloseButton = true,
+  footer,
+  isScrollable = true,
+  isTall = false,
+  children,
+}) {
+  const { t } = useTranslation('common');
+  const isVisible = useIsFocused() && isOpen;
+
+  useLayoutEffect(() => {
+    if (isVisible) {
+      Keyboard.dismiss();
+    }
+  }, [isVisible]);
+
+  if (!isVisible) {
+    return null;
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <Text role="heading" aria-level={2} variant="heading">
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="secondary" color="secondaryText">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {hasCloseButton && (
+        <Button variant="link" label={closeLabel ?? t('actions.close')} onPress={onClose} />
+      )}
+    </View>
+  );
+
+  return (
+    <Portal>
+      <SheetFrame label={title} header={header} isTall={isTall} onClose={onClose}>
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </SheetFrame>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: 6,
+    paddingHorizontal: SPACING.screen,
+  },
+  titles: { flex: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
+  content: { gap: SPACING.lg, padding: SPACING.screen, paddingTop: SPACING.xs },
+  footer: { gap: SPACING.sm, padding: SPACING.screen, paddingTop: SPACING.xs },
+});

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+
+import EmptyState from './EmptyState';
+
+export default function NoResultsState({ searchQuery, onClear }) {
+  const { t } = useTranslation('common');
+
+  return (
+    <EmptyState
+      icon="search-outline"
+      title={t('search.noResultsTitle')}
+      message={t('search.noResultsMessage', { searchQuery })}
+      action={onClear && { label: t('search.reset'), onPress: onClear }}
+    />
+  );
+}

@@ -1,0 +1,122 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, RefreshControl, StyleSheet } from 'react-native';
+
+import { SPACING } from '../constants/tokens';
+import { useTheme } from '../context/ThemeProvider';
+import { useBottomInset } from '../hooks/useBottomInset';
+import { getErrorMessage } from '../i18n/errorMessage';
+import { getListItems } from '../utils/pages';
+import ErrorState from './ErrorState';
+import { FLOATING_BUTTON_CLEARANCE } from './FloatingActionButton';
+import Notice from './Notice';
+import QueryNotice from './QueryNotice';
+import SkeletonList from './SkeletonList';
+
+/**
+ * Renders every state of a list `query`: loading, empty, error, offline, refreshing and the next page.
+ *
+ * @param {object} props
+ * @param {object} props.query The result of useQuery or useInfiniteQuery.
+ * @param {import('react').ReactElement} [props.skeleton] The placeholder for one row.
+ */
+export default function QueryList({
+  query,
+  getItems = getListItems,
+  header,
+  skeleton,
+  emptyState,
+  offlineMessageKey,
+  hasFloatingButton = false,
+  contentContainerStyle,
+  ...listProps
+}) {
+  const { t } = useTranslation('common');
+  const { colors } = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const paddingBottom =
+    useBottomInset() + SPACING.screen + (hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : 0);
+  const items = useMemo(
+    () => (query.data === undefined ? [] : getItems(query.data)),
+    [query.data, getItems],
+  );
+
+  async function refreshList() {
+    setIsRefreshing(true);
+    await query.refetch();
+    setIsRefreshing(false);
+  }
+
+  async function loadNextPage() {
+    if (!query.hasNextPage || query.isFetchingNextPage || query.isFetchNextPageError) {
+      return;
+    }
+    if (query.isRefetching) {
+      // fetchNextPage would cancel the running refetch and keep its stale rows.
+      await query.refetch({ cancelRefetch: false });
+    }
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  function renderPlaceholder() {
+    if (query.data !== undefined) {
+      return emptyState;
+    }
+    if (query.isError || query.isPaused) {
+      return <ErrorState error={query.error} onRetry={query.refetch} />;
+    }
+    return <SkeletonList>{skeleton}</SkeletonList>;
+  }
+
+  function renderFooter() {
+    if (query.isFetchingNextPage) {
+      return <SkeletonList count={2}>{skeleton}</SkeletonList>;
+    }
+    if (query.isFetchNextPageError) {
+      return (
+        <Notice
+          isInline
+          variant="error"
+          message={getErrorMessage(query.error)}
+          action={{ label: t('actions.retry'), onPress: query.fetchNextPage }}
+        />
+      );
+    }
+    return null;
+  }
+
+  return (
+    <>
+      <QueryNotice query={query} offlineMessageKey={offlineMessageKey} style={styles.notice} />
+      <FlatList
+        data={items}
+        tabIndex={0}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
+        ListEmptyComponent={renderPlaceholder()}
+        ListFooterComponent={renderFooter()}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={0.5}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing && !query.isPaused}
+            onRefresh={refreshList}
+            tintColor={colors.link}
+            colors={[colors.link]}
+            progressBackgroundColor={colors.surface}
+          />
+        }
+        contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
+        {...listProps}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginTop: SPACING.screen, marginHorizontal: SPACING.screen },
+  header: { gap: SPACING.cardGap },
+  content: { flexGrow: 1, gap: SPACING.cardGap, padding: SPACING.screen },
+});

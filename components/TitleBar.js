@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE, SPACING } from '../constants/tokens';
+import IconButton from './IconButton';
+import Text from './Text';
+
+// The header does not scroll, so its text scales less than the content under it.
+const MAX_TITLE_SCALE = 1.4;
+
+export default function TitleBar({
+  title,
+  titleDirection,
+  subtitle,
+  isLarge,
+  hasBackButton,
+  onBack,
+  actions,
+}) {
+  return (
+    <View style={styles.bar}>
+      {hasBackButton && <BackButton onPress={onBack} />}
+      <View style={styles.titles}>
+        {Boolean(title) && (
+          <Text
+            role="heading"
+            variant={isLarge ? 'title' : 'heading'}
+            color="onHeader"
+            direction={titleDirection}
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          >
+            {title}
+          </Text>
+        )}
+        {Boolean(subtitle) && (
+          <Text
+            variant="secondary"
+            color="onHeaderSecondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          >
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+function BackButton({ onPress }) {
+  const { t } = useTranslation('common');
+  const navigation = useNavigation();
+
+  return (
+    <IconButton
+      variant="header"
+      icon="chevron-back"
+      label={t('actions.back')}
+      onPress={onPress ?? navigation.goBack}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.cardGap,
+    minHeight: MIN_TOUCH_SIZE,
+  },
+  titles: { flex: 1 },
+});

@@ -1,0 +1,66 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+
+import { RADIUS, SPACING } from '../constants/tokens';
+import { useStyles } from '../context/ThemeProvider';
+import Button from './Button';
+import IconTile from './IconTile';
+import Text from './Text';
+
+const TOAST_CONFIG = {
+  success: (toast) => <ToastCard toast={toast} icon="checkmark-circle" tone="green" />,
+  error: (toast) => <ToastCard toast={toast} icon="alert-circle" tone="red" />,
+  info: (toast) => <ToastCard toast={toast} icon="information-circle" tone="blue" />,
+};
+
+export default function ToastHost() {
+  const insets = useSafeAreaInsets();
+
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.sm} />;
+}
+
+function ToastCard({ toast, icon, tone }) {
+  const styles = useStyles(createStyles);
+
+  // The library only moves a hidden toast off screen, where a screen reader would still find it.
+  if (!toast.isVisible) {
+    return null;
+  }
+
+  const { action } = toast.props;
+
+  function runAction() {
+    toast.hide();
+    action.onPress();
+  }
+
+  return (
+    <View role="alert" style={styles.card}>
+      <IconTile icon={icon} tone={tone} />
+      <Text weight="medium" style={styles.message}>
+        {toast.text1}
+      </Text>
+      {action && <Button variant="link" label={action.label} onPress={runAction} />}
+    </View>
+  );
+}
+
+const createStyles = ({ colors, shadows }) =>
+  StyleSheet.create({
+    card: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      alignSelf: 'stretch',
+      gap: SPACING.md,
+      minHeight: 56,
+      marginHorizontal: SPACING.screen,
+      paddingHorizontal: SPACING.md,
+      borderWidth: 1,
+      borderColor: colors.border,
+      borderRadius: RADIUS.card,
+      backgroundColor: colors.surface,
+      boxShadow: shadows.raised,
+    },
+    message: { flex: 1, paddingVertical: SPACING.sm },
+  });
