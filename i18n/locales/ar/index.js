@@ -1,5 +1,7 @@
 import 'moment/locale/ar';
 
+import territories from 'cldr-localenames-full/main/ar/territories.json';
+
 import auth from './auth.json';
 import calendar from './calendar.json';
 import chats from './chats.json';
@@ -18,6 +20,7 @@ export default {
   nativeName: 'العربية',
   momentLocale: 'ar',
   numberLocale: 'ar-EG',
+  countryNames: territories.main.ar.localeDisplayNames.territories,
   resources: {
     auth,
     calendar,

@@ -1,3 +1,5 @@
+import territories from 'cldr-localenames-full/main/en/territories.json';
+
 import auth from './auth.json';
 import calendar from './calendar.json';
 import chats from './chats.json';
@@ -16,6 +18,7 @@ export default {
   nativeName: 'English',
   momentLocale: 'en',
   numberLocale: 'en',
+  countryNames: territories.main.en.localeDisplayNames.territories,
   resources: {
     auth,
     calendar,

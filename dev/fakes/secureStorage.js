@@ -1,0 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+const KEY_PREFIX = 'fake-secure-storage.';
+
+export function createFakeSecureStorage() {
+  return {
+    getItem: (key) => AsyncStorage.getItem(KEY_PREFIX + key),
+    setItem: (key, value) => AsyncStorage.setItem(KEY_PREFIX + key, value),
+    removeItem: (key) => AsyncStorage.removeItem(KEY_PREFIX + key),
+  };
+}
