@@ -70,7 +70,7 @@ function removePreviousWorkspaceQueries({ workspaceId }, { workspaceId: previous
   }
 }
 
-function removeAllQueries() {
+export function removeAllQueries() {
   queryClient.removeQueries();
   cacheStorage.clear().catch(noop);
 }

@@ -1,9 +1,8 @@
 import { useEffect, useState } from 'react';
 
 import { persistQueries, restoreQueries } from '../api/queryPersistence';
-import { usePreferencesStore } from '../store/preferencesStore';
+import { restorePersistedStores } from '../store/persistedStore';
 import { persistSession, restoreSession } from '../store/sessionStore';
-import { useWorkspaceStore } from '../store/workspaceStore';
 
 /** Restores the state of the previous run, then stores each change. Returns true once restored. */
 export function useStoredState(secureStorage) {
@@ -13,8 +12,7 @@ export function useStoredState(secureStorage) {
     // A part that cannot be read keeps its defaults and does not affect the others.
     Promise.allSettled([
       restoreSession(secureStorage),
-      useWorkspaceStore.persist.rehydrate(),
-      usePreferencesStore.persist.rehydrate(),
+      restorePersistedStores(),
       restoreQueries(),
     ]).then(() => setIsRestored(true));
   }, [secureStorage]);

@@ -1,6 +1,9 @@
 import i18n from '../i18n';
 import { findLanguage } from '../i18n/languages';
 import moment from './moment';
+import { createValueFormatters } from './valueFormatters';
+
+const MAX_RELATIVE_DAYS = 7;
 
 /**
  * A `date` is a Date, an ISO 8601 string, a timestamp or a moment. It is shown in `timeZone`, or
@@ -9,6 +12,7 @@ import moment from './moment';
 export function createDateFormatters(languageCode, calendarSettings = {}) {
   const t = i18n.getFixedT(languageCode, 'format');
   const { momentLocale } = findLanguage(languageCode);
+  const { formatShortDuration } = createValueFormatters(languageCode);
   const localeData = moment.localeData(momentLocale);
   const uses24HourClock =
     calendarSettings.uses24HourClock ?? t('patterns.time') === t('patterns.time24');
@@ -65,6 +69,24 @@ export function createDateFormatters(languageCode, calendarSettings = {}) {
     /** "Today, 9:32 AM" */
     formatDateTime: (date, timeZone) =>
       t('dateTime', { day: formatDay(date, timeZone), time: formatTime(date, timeZone) }),
+
+    /** "9:32 AM" today, else "Jan 8, 9:32 AM" */
+    formatTimestamp(date, timeZone) {
+      const time = formatTime(date, timeZone);
+      const isToday = localizeDate(date, timeZone).isSame(Date.now(), 'day');
+      return isToday ? time : t('dateTime', { day: formatDate(date, timeZone), time });
+    },
+
+    /** "now", "2m", "3h", "2d", and after a week "Nov 3" */
+    formatShortRelativeTime(date, now = Date.now()) {
+      const elapsed = moment.duration(moment(now).diff(date));
+      if (elapsed.asMinutes() < 1) {
+        return t('now');
+      }
+      return elapsed.asDays() < MAX_RELATIVE_DAYS
+        ? formatShortDuration(elapsed.asMilliseconds())
+        : formatDate(date);
+    },
 
     /** "Tuesday, January 12" */
     formatLongDate: (date, timeZone) => localizeDate(date, timeZone).format(t('patterns.longDate')),

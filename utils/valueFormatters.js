@@ -4,7 +4,6 @@ import moment from './moment';
 
 const BYTES_PER_KILOBYTE = 1024;
 const BYTES_PER_MEGABYTE = 1024 * 1024;
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 /** Returns the `[unit, value]` pairs of a duration, from its largest nonzero unit down. */
 function splitDuration(milliseconds) {
@@ -45,12 +44,6 @@ export function createValueFormatters(languageCode) {
       const [largestPart, nextPart] = splitDuration(milliseconds);
       const parts = nextPart?.[1] ? [largestPart, nextPart] : [largestPart];
       return parts.map(formatDurationPart).join(' ');
-    },
-
-    /** "now", "2m", "3h", "2d" */
-    formatShortRelativeTime(date, now = Date.now()) {
-      const elapsedMs = moment(now).diff(date);
-      return elapsedMs < MILLISECONDS_PER_MINUTE ? t('now') : formatShortDuration(elapsedMs);
     },
 
     /** "4:59" */

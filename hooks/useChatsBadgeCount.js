@@ -1,0 +1,3 @@
+export function useChatsBadgeCount() {
+  return 0;
+}

@@ -1,0 +1,14 @@
+import { ErrorBoundary } from 'react-error-boundary';
+
+import { useCrashRecovery } from '../../hooks/useCrashRecovery';
+import CrashScreen from './CrashScreen';
+
+export default function CrashBoundary({ children }) {
+  const { reportCrash, resetCache } = useCrashRecovery();
+
+  return (
+    <ErrorBoundary FallbackComponent={CrashScreen} onError={reportCrash} onReset={resetCache}>
+      {children}
+    </ErrorBoundary>
+  );
+}
