@@ -3,19 +3,8 @@ const i18next = require('eslint-plugin-i18next');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 
-const APP_DIRECTORIES = [
-  'api',
-  'components',
-  'constants',
-  'context',
-  'hooks',
-  'i18n',
-  'navigation',
-  'screens',
-  'services',
-  'store',
-  'utils',
-];
+const { APP_DIRECTORIES } = require('./scripts/appDirectories');
+
 const APP_FILES = ['index.js', 'App.js', ...APP_DIRECTORIES.map((name) => `${name}/**/*.js`)];
 const JEST_FILES = ['**/*.test.js', '**/__tests__/**/*.js', 'test/**/*.js'];
 

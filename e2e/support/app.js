@@ -1,0 +1,77 @@
+import { dir as getDirection } from 'i18next';
+
+import { PREVIEW_URL, SERVER_URL } from './environment';
+import { getAppLanguage } from './translations';
+
+function createStorageEntries({ user, workspaceId, locale, timezoneId }) {
+  const languageCode = getAppLanguage(locale);
+  const serializeStore = (state) => JSON.stringify({ state, version: 0 });
+  return {
+    installed: 'true',
+    'fake-layout-direction': getDirection(languageCode),
+    'fake-secure-storage.session': JSON.stringify({
+      serverUrl: SERVER_URL,
+      token: user?.token,
+      userId: user?.id,
+    }),
+    ...(user && {
+      workspace: serializeStore({ workspaceId }),
+      'profile-sync': serializeStore({ locale: languageCode, timezone: timezoneId }),
+    }),
+  };
+}
+
+/** Loads the app as a device on which `user` signed in earlier. Without `user` it is signed out. */
+export async function loadApp(
+  page,
+  user,
+  { configureFakes, workspaceId = user?.workspaceId, ...device },
+) {
+  const entries = createStorageEntries({ user, workspaceId, ...device });
+  await page.addInitScript(
+    ([previewUrl, initialEntries]) => {
+      // Only the first load is prepared, so that a reload is a restart.
+      if (window.location.origin === previewUrl && !localStorage.getItem('installed')) {
+        Object.entries(initialEntries).forEach(([key, value]) => localStorage.setItem(key, value));
+      }
+    },
+    [PREVIEW_URL, entries],
+  );
+  if (configureFakes) {
+    await page.addInitScript(`window.configureFakes = ${configureFakes}`);
+  }
+  await page.goto(PREVIEW_URL);
+  await page.waitForFunction(() => window.covedesk?.getRouteName());
+  if (workspaceId) {
+    await waitForSocket(page);
+  }
+  return page;
+}
+
+export async function waitForSocket(page) {
+  await page.waitForFunction(() => window.covedesk?.getSocketStatus() === 'connected');
+}
+
+export async function openScreen(page, name, params) {
+  await page.evaluate((request) => window.covedesk.requestScreen(request), { name, params });
+  await page.waitForFunction((routeName) => window.covedesk.getRouteName() === routeName, name);
+}
+
+/** @param {'active' | 'background'} appState */
+export async function setAppState(page, appState) {
+  await page.evaluate((state) => window.covedesk.setAppState(state), appState);
+}
+
+/** Cuts or restores the device's network. The preview's own files still load, as on a phone. */
+export async function setOffline(page, isOffline) {
+  const previewPattern = `${PREVIEW_URL}/**`;
+  if (isOffline) {
+    await page.route(previewPattern, async (route) =>
+      route.fulfill({ response: await route.fetch() }),
+    );
+  }
+  await page.context().setOffline(isOffline);
+  if (!isOffline) {
+    await page.unroute(previewPattern);
+  }
+}
