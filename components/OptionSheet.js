@@ -11,7 +11,14 @@ import SearchField from './SearchField';
 const MAX_OPTIONS_WITHOUT_SEARCH = 10;
 
 /** A single choice from `options`. Choosing one closes the sheet. */
-export default function OptionSheet({ options, value, onSelect, onClose, ...sheetProps }) {
+export default function OptionSheet({
+  options,
+  value,
+  onSelect,
+  onClose,
+  children,
+  ...sheetProps
+}) {
   const { t } = useTranslation('common');
   const [searchText, setSearchText] = useState('');
   const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
@@ -51,6 +58,7 @@ export default function OptionSheet({ options, value, onSelect, onClose, ...shee
           />
         ))}
       </RowGroup>
+      {children}
     </BottomSheet>
   );
 }

@@ -1,15 +1,13 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 
 import { SPACING } from '../constants/tokens';
 import { useTheme } from '../context/ThemeProvider';
 import { useBottomInset } from '../hooks/useBottomInset';
-import { getErrorMessage } from '../i18n/errorMessage';
 import { getListItems } from '../utils/pages';
 import ErrorState from './ErrorState';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingActionButton';
-import Notice from './Notice';
+import ErrorNotice from './ErrorNotice';
 import QueryNotice from './QueryNotice';
 import SkeletonList from './SkeletonList';
 
@@ -23,6 +21,7 @@ import SkeletonList from './SkeletonList';
 export default function QueryList({
   query,
   getItems = getListItems,
+  onRefresh = query.refetch,
   header,
   skeleton,
   emptyState,
@@ -31,7 +30,6 @@ export default function QueryList({
   contentContainerStyle,
   ...listProps
 }) {
-  const { t } = useTranslation('common');
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const paddingBottom =
@@ -43,7 +41,7 @@ export default function QueryList({
 
   async function refreshList() {
     setIsRefreshing(true);
-    await query.refetch();
+    await onRefresh();
     setIsRefreshing(false);
   }
 
@@ -62,7 +60,7 @@ export default function QueryList({
     if (query.data !== undefined) {
       return emptyState;
     }
-    if (query.isError || query.isPaused) {
+    if (query.isError) {
       return <ErrorState error={query.error} onRetry={query.refetch} />;
     }
     return <SkeletonList>{skeleton}</SkeletonList>;
@@ -73,14 +71,7 @@ export default function QueryList({
       return <SkeletonList count={2}>{skeleton}</SkeletonList>;
     }
     if (query.isFetchNextPageError) {
-      return (
-        <Notice
-          isInline
-          variant="error"
-          message={getErrorMessage(query.error)}
-          action={{ label: t('actions.retry'), onPress: query.fetchNextPage }}
-        />
-      );
+      return <ErrorNotice error={query.error} onRetry={query.fetchNextPage} />;
     }
     return null;
   }
@@ -101,7 +92,7 @@ export default function QueryList({
         keyboardShouldPersistTaps="handled"
         refreshControl={
           <RefreshControl
-            refreshing={isRefreshing && !query.isPaused}
+            refreshing={isRefreshing}
             onRefresh={refreshList}
             tintColor={colors.link}
             colors={[colors.link]}

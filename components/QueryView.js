@@ -14,10 +14,9 @@ export default function QueryView({
   children,
 }) {
   if (query.data === undefined) {
-    const hasFailed = query.isError || query.isPaused;
     return (
       <ScrollBody>
-        {hasFailed ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton}
+        {query.isError ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton}
       </ScrollBody>
     );
   }

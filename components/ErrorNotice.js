@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '../i18n/errorMessage';
+import Notice from './Notice';
+
+/** Renders nothing without an `error`. */
+export default function ErrorNotice({ error, onRetry, style }) {
+  const { t } = useTranslation('common');
+
+  if (!error) {
+    return null;
+  }
+  return (
+    <Notice
+      isInline
+      variant="error"
+      message={getErrorMessage(error)}
+      action={onRetry && { label: t('actions.retry'), onPress: onRetry }}
+      style={style}
+    />
+  );
+}

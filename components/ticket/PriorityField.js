@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+
+import { PRIORITIES } from '../../constants/tickets';
+import OptionPills from '../OptionPills';
+
+export default function PriorityField(pillProps) {
+  const { t } = useTranslation('inbox');
+  const options = PRIORITIES.map((priority) => ({
+    value: priority,
+    label: t(`priority.${priority}`),
+  }));
+
+  return <OptionPills label={t('fields.priority')} options={options} {...pillProps} />;
+}
