@@ -1,0 +1,11 @@
+package: httpapi
+output: ../internal/httpapi/server.gen.go
+generate:
+  gin-server: true
+  strict-server: true
+additional-imports:
+  - package: github.com/covedesk/covedesk/server/api
+    alias: .
+output-options:
+  name-normalizer: ToCamelCaseWithInitialisms
+  nullable-type: true
