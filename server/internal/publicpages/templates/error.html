@@ -1,0 +1,3 @@
+{{template "header" .}}
+<p>{{.Data}}</p>
+{{template "footer" .}}

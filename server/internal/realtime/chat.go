@@ -1,0 +1,10 @@
+package realtime
+
+import (
+	"github.com/zishang520/socket.io/servers/socket/v3"
+
+	"github.com/covedesk/covedesk/server/internal/identity"
+)
+
+func (s *Server) registerChatEvents(client *socket.Socket, actor identity.Actor) {
+}

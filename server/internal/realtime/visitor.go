@@ -1,0 +1,4 @@
+package realtime
+
+func (s *Server) registerVisitorNamespace() {
+}
