@@ -1,0 +1,6 @@
+package main
+
+import "github.com/gin-gonic/gin"
+
+func (d *devServer) registerDemoSiteRoutes(routes gin.IRoutes) {
+}

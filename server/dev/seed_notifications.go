@@ -1,0 +1,7 @@
+package main
+
+import "context"
+
+func (s *seeder) seedNotifications(ctx context.Context) error {
+	return nil
+}

@@ -1,0 +1,6 @@
+package main
+
+import "context"
+
+func (d *devServer) runScriptedVisitors(ctx context.Context) {
+}
