@@ -38,6 +38,8 @@ module.exports = defineConfig([
     linterOptions: { noInlineConfig: true },
     rules: {
       eqeqeq: ['error', 'always', { null: 'ignore' }],
+      // Playwright reads a fixture's dependencies from its parameter pattern, even an empty one.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
       'react-hooks/exhaustive-deps': 'error',

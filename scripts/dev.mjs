@@ -42,7 +42,7 @@ const { result } = concurrently(
     },
     {
       name: 'app',
-      command: `expo start --port ${metroPort}`,
+      command: `expo start --port ${metroPort} ${options.phone ? '--lan' : '--localhost'}`,
       env: {
         ...EXPO_ENV,
         EXPO_PUBLIC_API_URL: serverUrl,
