@@ -18,6 +18,6 @@ CREATE TABLE sessions (
   platform text NOT NULL,
   created_at timestamptz NOT NULL,
   last_seen_at timestamptz NOT NULL,
-  revoked_at timestamptz
+  expires_at timestamptz NOT NULL
 );
 CREATE INDEX sessions_user_id_index ON sessions (user_id);

@@ -15,8 +15,8 @@ WHERE id = @id
 RETURNING *;
 
 -- name: CreateSession :one
-INSERT INTO sessions (user_id, device_name, platform, created_at, last_seen_at)
-VALUES (@user_id, @device_name, @platform, @now, @now)
+INSERT INTO sessions (user_id, device_name, platform, created_at, last_seen_at, expires_at)
+VALUES (@user_id, @device_name, @platform, @now, @now, @expires_at)
 RETURNING id;
 
 -- name: GetSessionWithRole :one

@@ -27,7 +27,7 @@ var (
 // CreateSession starts a session and returns its token.
 func (s *Service) CreateSession(ctx context.Context, userID uuid.UUID, deviceName, platform string) (string, error) {
 	now := s.Clock.Now()
-	sessionID, err := s.queries.CreateSession(ctx, store.CreateSessionParams{UserID: userID, DeviceName: deviceName, Platform: platform, Now: now})
+	sessionID, err := s.queries.CreateSession(ctx, store.CreateSessionParams{UserID: userID, DeviceName: deviceName, Platform: platform, Now: now, ExpiresAt: now.Add(sessionLifetime)})
 	if err != nil {
 		return "", fmt.Errorf("create session: %w", err)
 	}
@@ -41,7 +41,7 @@ func (s *Service) Authenticate(ctx context.Context, token string, workspaceID uu
 		return identity.Actor{}, errUnauthenticated
 	}
 	row, err := s.queries.GetSessionWithRole(ctx, store.GetSessionWithRoleParams{ID: sessionID, WorkspaceID: workspaceID})
-	if database.IsNoRows(err) || row.Session.RevokedAt != nil {
+	if database.IsNoRows(err) {
 		return identity.Actor{}, errSessionRevoked
 	}
 	if err != nil {
