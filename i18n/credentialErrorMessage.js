@@ -1,0 +1,9 @@
+import { getErrorMessage } from './errorMessage';
+import i18n from './index';
+
+/** The text for a refused password or code, followed by the tries left if the server gave them. */
+export function getCredentialErrorMessage(error) {
+  const message = getErrorMessage(error, 'auth');
+  const count = error.details?.remainingAttemptCount;
+  return count ? `${message} ${i18n.t('auth:code.triesLeft', { count })}` : message;
+}
