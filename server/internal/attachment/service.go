@@ -3,16 +3,56 @@ package attachment
 
 import (
 	"context"
+	"fmt"
 
+	"gocloud.dev/blob"
+	"gocloud.dev/blob/fileblob"
+	"gocloud.dev/blob/s3blob"
+
+	"github.com/covedesk/covedesk/server/internal/attachment/store"
 	"github.com/covedesk/covedesk/server/internal/platform"
+)
+
+// The limits of one message and of one file.
+const (
+	MaximumCount     = 10
+	MaximumSizeBytes = 20 << 20
+)
+
+// The error codes of a refused file.
+const (
+	CodeTooLarge        = "attachment_too_large"
+	CodeUnsupportedType = "attachment_type_unsupported"
+	CodeEmpty           = "attachment_empty"
+	CodeTooMany         = "too_many_attachments"
+	CodeUnavailable     = "attachment_unavailable"
 )
 
 // Service implements the package's operations.
 type Service struct {
 	*platform.Dependencies
+	queries *store.Queries
+	bucket  *blob.Bucket
 }
 
-// NewService returns a Service.
-func NewService(_ context.Context, dependencies *platform.Dependencies) (*Service, error) {
-	return &Service{Dependencies: dependencies}, nil
+// NewService opens STORAGE_URL and returns a Service.
+func NewService(ctx context.Context, dependencies *platform.Dependencies) (*Service, error) {
+	bucket, err := openBucket(ctx, dependencies.Config.StorageURL)
+	if err != nil {
+		return nil, fmt.Errorf("STORAGE_URL must name a writable file:// directory or an s3:// bucket: %w", err)
+	}
+	return &Service{Dependencies: dependencies, queries: store.New(dependencies.DB), bucket: bucket}, nil
+}
+
+func openBucket(ctx context.Context, storageURL string) (*blob.Bucket, error) {
+	var openers blob.URLMux
+	openers.RegisterBucket(s3blob.Scheme, &s3blob.URLOpener{})
+	openers.RegisterBucket(fileblob.Scheme, &fileblob.URLOpener{Options: fileblob.Options{
+		CreateDir:   true,
+		DirFileMode: 0o700,
+		// A rename from the system's temporary directory fails when storage is another file system.
+		NoTempDir: true,
+		Metadata:  fileblob.MetadataDontWrite,
+	}})
+	return openers.OpenBucket(ctx, storageURL)
 }

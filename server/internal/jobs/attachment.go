@@ -1,4 +1,7 @@
 package jobs
 
+import "time"
+
 func (r *Runner) registerAttachmentJobs() {
+	r.addPeriodicJob("attachment:prune", time.Hour, r.Attachments.DeleteUnclaimedAttachments)
 }
