@@ -164,6 +164,24 @@ paths:
                 $ref: '#/components/schemas/ServerInfo'
         default:
           $ref: '#/components/responses/Failure'
+  /crash-reports:
+    post:
+      operationId: createCrashReport
+      summary: Report an app crash anonymously
+      description: At most 20 reports an hour from one address, and 1,000 an hour in all.
+      security: []
+      x-max-body-bytes: 32768
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CrashReport'
+      responses:
+        '204':
+          description: The report is stored.
+        default:
+          $ref: '#/components/responses/Failure'
   /me/memberships:
     get:
       operationId: listMemberships
@@ -340,6 +358,29 @@ components:
       type: string
       nullable: true
       description: The `cursor` of the next page, or null on the last page.
+    CrashReport:
+      type: object
+      additionalProperties: false
+      required: [errorType, stackFrames, appVersion, platform]
+      properties:
+        errorType:
+          type: string
+          maxLength: 100
+          example: TypeError
+        stackFrames:
+          type: array
+          maxItems: 50
+          items:
+            type: string
+            maxLength: 300
+        appVersion:
+          type: string
+          maxLength: 30
+          example: 1.0.0
+        platform:
+          type: string
+          maxLength: 30
+          example: ios
     TicketStatus:
       type: string
       enum: [new, open, pending, solved, closed]

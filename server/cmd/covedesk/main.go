@@ -51,6 +51,10 @@ func newRootCommand(open servicesOpener) *cobra.Command {
 	root.AddCommand(
 		c.newServeCommand(),
 		c.newMigrateCommand(),
+		c.newWorkspaceCommand(),
+		c.newGroupCommand(),
+		c.newMacroCommand(),
+		c.newCrashReportCommand(),
 		c.newUserCommand(),
 		c.newSLACommand(),
 		c.newMailboxCommand(),

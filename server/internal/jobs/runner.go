@@ -38,6 +38,7 @@ type Runner struct {
 func NewRunner(domainServices *services.Services) *Runner {
 	r := &Runner{Services: domainServices, taskHandlers: asynq.NewServeMux()}
 	r.addPeriodicJob("ratelimit:prune", time.Hour, r.Limiter.DeleteExpiredCounters)
+	r.addPeriodicJob("crashreport:prune", time.Hour, r.CrashReports.DeleteExpiredReports)
 	r.registerAuthJobs()
 	r.registerEmailJobs()
 	r.registerMailboxJobs()

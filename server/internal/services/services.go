@@ -12,6 +12,7 @@ import (
 	"github.com/covedesk/covedesk/server/internal/booking"
 	"github.com/covedesk/covedesk/server/internal/chat"
 	"github.com/covedesk/covedesk/server/internal/config"
+	"github.com/covedesk/covedesk/server/internal/crashreport"
 	"github.com/covedesk/covedesk/server/internal/customer"
 	"github.com/covedesk/covedesk/server/internal/email"
 	"github.com/covedesk/covedesk/server/internal/mailbox"
@@ -34,6 +35,7 @@ type Services struct {
 	Mailboxes     *mailbox.Service
 	Chats         *chat.Service
 	Bookings      *booking.Service
+	CrashReports  *crashreport.Service
 }
 
 // Open connects to PostgreSQL, applies pending migrations and constructs every service.
@@ -70,5 +72,6 @@ func constructServices(ctx context.Context, dependencies *platform.Dependencies)
 	s.Mailboxes = mailbox.NewService(dependencies, s.Workspaces, s.Customers, s.Attachments, s.Emails, s.Tickets)
 	s.Chats = chat.NewService(dependencies, s.Workspaces, s.Customers, s.Tickets, s.Notifications)
 	s.Bookings = booking.NewService(dependencies, s.Auth, s.Workspaces, s.Customers, s.Emails)
+	s.CrashReports = crashreport.NewService(dependencies)
 	return s, nil
 }
