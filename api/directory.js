@@ -13,3 +13,9 @@ export async function listGroups() {
   const { data } = await apiClient.get('/groups');
   return data.items;
 }
+
+/** @returns {Promise<string[]>} */
+export async function listTags() {
+  const { data } = await apiClient.get('/tags');
+  return data.items;
+}

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../i18n/errorMessage';
 import Notice from './Notice';
 
-/** Renders nothing without an `error`. */
-export default function ErrorNotice({ error, onRetry, style }) {
+/** Renders nothing without an `error`. The texts of `namespace` take precedence. */
+export default function ErrorNotice({ error, namespace, onRetry, style }) {
   const { t } = useTranslation('common');
 
   if (!error) {
@@ -14,7 +14,7 @@ export default function ErrorNotice({ error, onRetry, style }) {
     <Notice
       isInline
       variant="error"
-      message={getErrorMessage(error)}
+      message={getErrorMessage(error, namespace)}
       action={onRetry && { label: t('actions.retry'), onPress: onRetry }}
       style={style}
     />

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import EmptyState from './EmptyState';
 
-export default function NoResultsState({ searchQuery, onClear }) {
+export default function NoResultsState({ searchQuery, onClear, action }) {
   const { t } = useTranslation('common');
 
   return (
@@ -10,7 +10,7 @@ export default function NoResultsState({ searchQuery, onClear }) {
       icon="search-outline"
       title={t('search.noResultsTitle')}
       message={t('search.noResultsMessage', { searchQuery })}
-      action={onClear && { label: t('search.reset'), onPress: onClear }}
+      action={action ?? (onClear && { label: t('search.reset'), onPress: onClear })}
     />
   );
 }

@@ -7,6 +7,8 @@ import Icon from './Icon';
 import IconButton from './IconButton';
 import TextInput from './TextInput';
 
+const MAX_QUERY_LENGTH = 200;
+
 export default function SearchField({
   value,
   onChangeText,
@@ -30,6 +32,7 @@ export default function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxLength={MAX_QUERY_LENGTH}
         style={styles.input}
         {...inputProps}
       />

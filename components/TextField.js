@@ -22,6 +22,8 @@ export default function TextField({
   counter,
   icon,
   trailing,
+  toolbar,
+  frameStyle,
   multiline,
   isDisabled = false,
   onFocus,
@@ -44,7 +46,13 @@ export default function TextField({
   return (
     <View style={styles.field}>
       <FieldLabel>{label}</FieldLabel>
-      <InputFrame isFocused={isFocused} isInvalid={Boolean(error)} isDisabled={isDisabled}>
+      {toolbar}
+      <InputFrame
+        isFocused={isFocused}
+        isInvalid={Boolean(error)}
+        isDisabled={isDisabled}
+        style={frameStyle}
+      >
         {icon && <Icon name={icon} />}
         <TextInput
           aria-label={label}

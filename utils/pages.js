@@ -11,3 +11,11 @@ export function getListItems(data) {
   }
   return data.items ?? data;
 }
+
+/** Replaces each row of an infinite query's `data` with `mapItem(row)`: a row, or an array of any number of rows. */
+export function mapListItems(data, mapItem) {
+  return {
+    ...data,
+    pages: data.pages.map((page) => ({ ...page, items: page.items.flatMap(mapItem) })),
+  };
+}

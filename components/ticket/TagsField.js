@@ -1,3 +1,4 @@
+import difference from 'lodash/difference';
 import union from 'lodash/union';
 import without from 'lodash/without';
 import { useState } from 'react';
@@ -6,22 +7,28 @@ import { StyleSheet, View } from 'react-native';
 
 import { MAX_TAG_COUNT, MAX_TAG_LENGTH } from '../../constants/tickets';
 import { SPACING } from '../../constants/tokens';
+import { matchesSearch } from '../../utils/search';
 import { parseTags, TAG_SEPARATOR_PATTERN } from '../../utils/tags';
+import Button from '../Button';
 import Chip from '../Chip';
 import FieldError from '../FieldError';
 import FieldLabel from '../FieldLabel';
 import InputFrame from '../InputFrame';
 import TextInput from '../TextInput';
 
+const MAX_SUGGESTION_COUNT = 4;
 const EMPTY_INPUT = { text: '', pendingTag: undefined };
 
 /** The tag being typed is already part of `value`, so a form that is saved before Return keeps it. */
-export default function TagsField({ value, onChange, isDisabled = false }) {
+export default function TagsField({ value, onChange, suggestions = [], isDisabled = false }) {
   const { t } = useTranslation('inbox');
   const [input, setInput] = useState(EMPTY_INPUT);
   const [error, setError] = useState();
   const [isFocused, setIsFocused] = useState(false);
   const committedTags = without(value, input.pendingTag);
+  const matchingTags = difference(suggestions, value).filter(
+    (tag) => input.pendingTag && matchesSearch(tag, input.pendingTag),
+  );
 
   function findLimitError(tags) {
     if (tags.length > MAX_TAG_COUNT) {
@@ -84,6 +91,20 @@ export default function TagsField({ value, onChange, isDisabled = false }) {
           style={styles.input}
         />
       </InputFrame>
+      {matchingTags.length > 0 && (
+        <View style={styles.suggestions}>
+          {matchingTags.slice(0, MAX_SUGGESTION_COUNT).map((tag) => (
+            <Button
+              key={tag}
+              variant="secondary"
+              size="small"
+              icon="add"
+              label={tag}
+              onPress={() => changeText(`${tag},`)}
+            />
+          ))}
+        </View>
+      )}
       <FieldError message={error} />
     </View>
   );
@@ -92,5 +113,6 @@ export default function TagsField({ value, onChange, isDisabled = false }) {
 const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
   frame: { flexWrap: 'wrap', columnGap: 6, paddingVertical: 3 },
+  suggestions: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   input: { flexGrow: 1, width: 96 },
 });

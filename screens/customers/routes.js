@@ -1,1 +1,5 @@
-export const customerRoutes = [];
+import CustomerScreen from './CustomerScreen';
+
+export const customerRoutes = [
+  { name: 'Customer', component: CustomerScreen, getId: ({ params }) => params.customerId },
+];

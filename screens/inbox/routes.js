@@ -1,1 +1,3 @@
-export const inboxRoutes = [];
+import NewTicketScreen from './NewTicketScreen';
+
+export const inboxRoutes = [{ name: 'NewTicket', component: NewTicketScreen }];

@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/tokens';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useJoinDetails } from '../../hooks/useJoinDetails';
+import { useNow } from '../../hooks/useNow';
+import { useSlaText } from '../../hooks/useSlaText';
+import Avatar from '../Avatar';
+import Card from '../Card';
+import Dot from '../Dot';
+import Icon from '../Icon';
+import Text from '../Text';
+import TicketChips from './TicketChips';
+
+/** A card that opens `ticket`. */
+export default function TicketRow({ ticket, hasDraft, ...cardProps }) {
+  const { t } = useTranslation('inbox');
+  const navigation = useNavigation();
+  const { formatRelativeTime, formatShortRelativeTime } = useFormatters();
+  const joinDetails = useJoinDetails();
+  const now = useNow();
+  const slaText = useSlaText(ticket, now);
+  const details = [ticket.requester.name, `#${ticket.number}`];
+  const accessibilityLabelParts = [
+    ticket.subject,
+    ticket.isUnread && t('row.unread'),
+    hasDraft && t('row.draft'),
+    ...details,
+    slaText,
+    t(`status.${ticket.status}`),
+    t(`priority.${ticket.priority}`),
+    t(`channel.${ticket.channel}`),
+    ticket.groupName,
+    ...ticket.tags,
+    t('row.updated', {
+      time: formatRelativeTime(Math.min(Date.parse(ticket.updatedAt), now), now),
+    }),
+  ];
+
+  return (
+    <Card
+      testID="ticket-row"
+      aria-label={accessibilityLabelParts.filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('Ticket', { ticketId: ticket.id })}
+      style={styles.card}
+      {...cardProps}
+    >
+      <View style={styles.summary}>
+        <Avatar name={ticket.requester.name} />
+        <View style={styles.fill}>
+          <View style={styles.line}>
+            <Text
+              weight={ticket.isUnread ? 'bold' : 'medium'}
+              direction="content"
+              numberOfLines={1}
+              style={styles.lineText}
+            >
+              {ticket.subject}
+            </Text>
+            {hasDraft && (
+              <Text variant="chip" color="link" style={styles.draft}>
+                {t('row.draft')}
+              </Text>
+            )}
+            {ticket.isUnread && <Dot />}
+            <Text variant="secondary" color="secondaryText">
+              {formatShortRelativeTime(ticket.updatedAt, now)}
+            </Text>
+          </View>
+          <View style={styles.line}>
+            <Text
+              variant="secondary"
+              color="secondaryText"
+              numberOfLines={1}
+              ellipsizeMode="middle"
+              style={styles.lineText}
+            >
+              {joinDetails(details)}
+            </Text>
+            {slaText && (
+              <>
+                <Icon name="timer-outline" size={13} color="danger" />
+                <Text variant="chip" color="danger">
+                  {slaText}
+                </Text>
+              </>
+            )}
+          </View>
+        </View>
+      </View>
+      <TicketChips ticket={ticket} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm, paddingVertical: SPACING.md },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.cardGap },
+  fill: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  lineText: { flex: 1, marginEnd: SPACING.xs },
+  draft: { marginEnd: 2 },
+});

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+
+import Avatar from '../../components/Avatar';
+import Text from '../../components/Text';
+import { SPACING } from '../../constants/tokens';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+
+export default function CustomerIdentity({ customer }) {
+  const isShortWindow = useIsShortWindow();
+
+  return (
+    <View style={styles.identity}>
+      <Avatar name={customer.name} size={isShortWindow ? 44 : 64} />
+      <View style={styles.names}>
+        <Text
+          role="heading"
+          variant={isShortWindow ? 'heading' : 'title'}
+          color="onHeader"
+          direction="content"
+          numberOfLines={2}
+        >
+          {customer.name}
+        </Text>
+        {Boolean(customer.organization) && (
+          <Text color="onHeaderSecondary" direction="content" numberOfLines={2}>
+            {customer.organization}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.cardPadding,
+    paddingBottom: SPACING.xs,
+  },
+  names: { flex: 1 },
+});

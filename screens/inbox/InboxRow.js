@@ -1,0 +1,29 @@
+import isEqual from 'lodash/isEqual';
+import { memo, useState } from 'react';
+
+import SwipeActions from '../../components/SwipeActions';
+import TicketRow from '../../components/ticket/TicketRow';
+import { useTicketActions } from './useTicketActions';
+
+function InboxRow({ ticket }) {
+  const actions = useTicketActions(ticket);
+  const [isSwiped, setIsSwiped] = useState(false);
+
+  function runAccessibilityAction({ nativeEvent }) {
+    actions.find((action) => action.name === nativeEvent.actionName)?.onPress();
+  }
+
+  return (
+    <SwipeActions actions={actions} isOpen={isSwiped} onOpenChange={setIsSwiped}>
+      <TicketRow
+        ticket={ticket}
+        disabled={isSwiped}
+        accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
+        onAccessibilityAction={runAccessibilityAction}
+      />
+    </SwipeActions>
+  );
+}
+
+// Compares by value, because a refetch that reorders the list replaces each moved ticket object.
+export default memo(InboxRow, isEqual);

@@ -1,0 +1,117 @@
+import { useNavigation } from '@react-navigation/native';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../components/Button';
+import DiscardChangesGuard from '../../components/DiscardChangesGuard';
+import ErrorNotice from '../../components/ErrorNotice';
+import FormBody from '../../components/FormBody';
+import FormField from '../../components/FormField';
+import OfflineNotice from '../../components/OfflineNotice';
+import AudienceToggle from '../../components/ticket/AudienceToggle';
+import { MAX_BODY_LENGTH, MAX_SUBJECT_LENGTH } from '../../constants/tickets';
+import { useServices } from '../../context/ServicesProvider';
+import { useTheme } from '../../context/ThemeProvider';
+import { useCreateTicket } from '../../hooks/useCreateTicket';
+import { useCurrentUserId } from '../../hooks/useCurrentUser';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useTextRules } from '../../hooks/useTextRules';
+import CustomerField from '../customers/CustomerField';
+import NewTicketProperties from './NewTicketProperties';
+
+export default function NewTicketForm({ requester = null, closedTicket }) {
+  const { t } = useTranslation('inbox');
+  const { colors } = useTheme();
+  const { haptics } = useServices();
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const createRules = useTextRules();
+  const creation = useCreateTicket();
+  const { control, formState, handleSubmit } = useForm({
+    defaultValues: {
+      requester,
+      subject: closedTicket?.subject ?? '',
+      body: '',
+      // Call notes must not be emailed by accident.
+      isInternal: true,
+      priority: closedTicket?.priority ?? 'normal',
+      assigneeId: useCurrentUserId(),
+      groupId: closedTicket?.groupId ?? null,
+      tags: closedTicket?.tags ?? [],
+    },
+  });
+  const { field: requesterField, fieldState: requesterState } = useController({
+    control,
+    name: 'requester',
+    rules: { required: t('newTicket.requesterRequired') },
+  });
+  const { field: isInternalField } = useController({ control, name: 'isInternal' });
+  const isInternal = isInternalField.value;
+
+  function openTicket(ticket) {
+    haptics.playLightImpact();
+    navigation.replace('Ticket', { ticketId: ticket.id });
+  }
+
+  function submitTicket({ requester: { id: requesterId }, subject, body, ...fields }) {
+    creation.mutate(
+      {
+        ...fields,
+        requesterId,
+        subject: subject.trim(),
+        body: body.trim(),
+        followUpOfTicketId: closedTicket?.id,
+      },
+      { onSuccess: openTicket },
+    );
+  }
+
+  return (
+    <FormBody
+      footer={
+        <>
+          {isOffline ? <OfflineNotice /> : <ErrorNotice error={creation.error} namespace="inbox" />}
+          <Button
+            variant="accent"
+            label={t('newTicket.submit')}
+            isLoading={creation.isPending}
+            isDisabled={isOffline}
+            onPress={handleSubmit(submitTicket)}
+          />
+        </>
+      }
+    >
+      <CustomerField
+        label={t('newTicket.requester')}
+        customer={requesterField.value}
+        onChange={requesterField.onChange}
+        error={requesterState.error?.message}
+      />
+      <FormField
+        control={control}
+        name="subject"
+        label={t('newTicket.subject')}
+        placeholder={t('newTicket.subjectPlaceholder')}
+        rules={createRules({
+          maxLength: MAX_SUBJECT_LENGTH,
+          requiredMessage: t('newTicket.subjectRequired'),
+        })}
+      />
+      <FormField
+        control={control}
+        name="body"
+        multiline
+        label={t('newTicket.body')}
+        toolbar={<AudienceToggle isInternal={isInternal} onChange={isInternalField.onChange} />}
+        placeholder={isInternal ? t('newTicket.notePlaceholder') : t('newTicket.publicPlaceholder')}
+        frameStyle={isInternal && { backgroundColor: colors.note }}
+        rules={createRules({
+          maxLength: MAX_BODY_LENGTH,
+          requiredMessage: t('newTicket.bodyRequired'),
+        })}
+      />
+      <NewTicketProperties control={control} />
+      <DiscardChangesGuard isDirty={formState.isDirty} saveStatus={creation.status} />
+    </FormBody>
+  );
+}
