@@ -35,4 +35,4 @@ SELECT sessions.id AS session_id, sessions.platform,
   ) AS is_foreground
 FROM sessions
 LEFT JOIN push_tokens ON push_tokens.session_id = sessions.id AND push_tokens.workspace_id = @workspace_id
-WHERE sessions.user_id = @user_id AND sessions.revoked_at IS NULL;
+WHERE sessions.user_id = @user_id AND sessions.expires_at > @now;

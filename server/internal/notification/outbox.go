@@ -102,5 +102,5 @@ func (s *Service) attemptPush(ctx context.Context, pending store.PendingPush) (a
 	}
 	// A missing receipt shows that the socket does not reach the app.
 	target.IsForeground = target.IsForeground && !pending.WasSentOverSocket
-	return s.sendPush(ctx, source.UserID, target, buildPush(pending.ID, source, recipientPrefs.locale))
+	return s.sendPush(ctx, recipientPrefs, target, buildPush(pending.ID, source, recipientPrefs.locale))
 }

@@ -17,10 +17,14 @@ func buildPush(pushID uuid.UUID, source store.Notification, locale api.Locale) a
 		"Number":  source.TicketNumber,
 		"Subject": source.Subject,
 	}
-	summary := localization.Translate(locale, "push."+source.Kind+".summary", values)
+	messageID := "push." + source.Kind
+	if source.Kind == string(KindReplied) && source.ChatID != nil {
+		messageID = "push.replied_in_chat"
+	}
+	summary := localization.Translate(locale, messageID+".summary", values)
 	return api.Push{
 		ID:    pushID,
-		Title: localization.Translate(locale, "push."+source.Kind+".title", values),
+		Title: localization.Translate(locale, messageID+".title", values),
 		Body:  strings.TrimSpace(summary + "\n" + source.Excerpt),
 		Data:  api.PushTarget{WorkspaceID: source.WorkspaceID, TicketID: source.TicketID, ChatID: source.ChatID},
 	}

@@ -9,7 +9,8 @@ import (
 )
 
 const (
-	morningHour = 8
+	maximumPushLifetime = 24 * time.Hour
+	morningHour         = 8
 	// Before this hour, "tomorrow morning" means the morning of the same date.
 	dayRolloverHour = 4
 )
@@ -118,6 +119,16 @@ func (p prefs) findQuietHoursChange(now time.Time) *time.Time {
 		return nil
 	}
 	return new(change.UTC())
+}
+
+// findPushExpiry returns when APNs or FCM must discard a push that they hold for an offline device,
+// so that the device does not receive it during the next quiet hours.
+func (p prefs) findPushExpiry(now time.Time) time.Time {
+	expiry := now.Add(maximumPushLifetime)
+	if start := p.findQuietHoursChange(now); start != nil && start.Before(expiry) {
+		return *start
+	}
+	return expiry
 }
 
 // findPauseEnd returns nil for the length "none".

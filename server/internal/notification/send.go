@@ -5,8 +5,6 @@ import (
 	"errors"
 	"time"
 
-	"github.com/google/uuid"
-
 	"github.com/covedesk/covedesk/server/api"
 	"github.com/covedesk/covedesk/server/internal/event"
 	"github.com/covedesk/covedesk/server/internal/identity"
@@ -32,7 +30,7 @@ func (s *Service) SendTestPush(ctx context.Context, actor identity.Actor) (api.T
 	if err != nil {
 		return api.TestPushResult{}, err
 	}
-	outcome, err := s.sendPush(ctx, actor.UserID, target, buildTestPush(actor.WorkspaceID, userPrefs.locale))
+	outcome, err := s.sendPush(ctx, userPrefs, target, buildTestPush(actor.WorkspaceID, userPrefs.locale))
 	if outcome == api.PushOutcomeGatewayFailed {
 		s.Logger.WarnContext(ctx, "send test push", "sessionId", actor.SessionID, "error", err)
 		return api.TestPushResult{Outcome: outcome}, nil
@@ -41,7 +39,7 @@ func (s *Service) SendTestPush(ctx context.Context, actor identity.Actor) (api.T
 }
 
 // sendPush uses exactly one path: the socket if the app is in the foreground, else the gateway.
-func (s *Service) sendPush(ctx context.Context, userID uuid.UUID, target device, push api.Push) (api.PushOutcome, error) {
+func (s *Service) sendPush(ctx context.Context, recipientPrefs prefs, target device, push api.Push) (api.PushOutcome, error) {
 	switch {
 	case target.IsForeground:
 		s.Events.Publish(ctx, event.GetSessionRoom(target.SessionID), PushEvent, push)
@@ -51,15 +49,16 @@ func (s *Service) sendPush(ctx context.Context, userID uuid.UUID, target device,
 	case target.Token == "":
 		return api.PushOutcomeNoToken, nil
 	default:
-		return s.sendToGateway(ctx, userID, target, push)
+		return s.sendToGateway(ctx, recipientPrefs, target, push)
 	}
 }
 
-func (s *Service) sendToGateway(ctx context.Context, userID uuid.UUID, target device, push api.Push) (api.PushOutcome, error) {
-	count, err := s.countUnread(ctx, push.Data.WorkspaceID, userID)
+func (s *Service) sendToGateway(ctx context.Context, recipientPrefs prefs, target device, push api.Push) (api.PushOutcome, error) {
+	count, err := s.countUnread(ctx, push.Data.WorkspaceID, recipientPrefs.UserID)
 	if err != nil {
 		return "", err
 	}
+	now := s.Clock.Now()
 	err = s.gateway.SendMessage(ctx, pushgateway.Message{
 		Token:      target.Token,
 		Platform:   target.Platform,
@@ -68,6 +67,8 @@ func (s *Service) sendToGateway(ctx context.Context, userID uuid.UUID, target de
 		Body:       push.Body,
 		BadgeCount: count.UnreadCount,
 		Data:       push.Data,
+		SentAt:     now,
+		ExpiresAt:  recipientPrefs.findPushExpiry(now),
 	})
 	switch {
 	case errors.Is(err, pushgateway.ErrTokenRejected):

@@ -37,6 +37,8 @@ type Message struct {
 	Body       string
 	BadgeCount int
 	Data       any
+	SentAt     time.Time
+	ExpiresAt  time.Time
 }
 
 // Client sends messages to one gateway.
@@ -76,7 +78,6 @@ func (c *Client) SendMessage(ctx context.Context, message Message) error {
 func buildNotification(message Message) Notification {
 	notification := Notification{
 		Tokens:   []string{message.Token},
-		Platform: PlatformAndroid,
 		Title:    message.Title,
 		Message:  message.Body,
 		Badge:    message.BadgeCount,
@@ -85,9 +86,14 @@ func buildNotification(message Message) Notification {
 		// expo-notifications reads a push's data from the key "body" on both platforms.
 		Data: map[string]any{"body": message.Data},
 	}
-	// On Android, a topic would be an FCM broadcast.
 	if strings.EqualFold(message.Platform, "ios") {
-		notification.Platform, notification.Topic = PlatformIOS, message.AppID
+		notification.Platform = PlatformIOS
+		// On Android, a topic would be an FCM broadcast.
+		notification.Topic = message.AppID
+		notification.Expiration = message.ExpiresAt.Unix()
+	} else {
+		notification.Platform = PlatformAndroid
+		notification.Android = &AndroidConfig{TTL: fmt.Sprintf("%ds", message.ExpiresAt.Sub(message.SentAt)/time.Second)}
 	}
 	return notification
 }

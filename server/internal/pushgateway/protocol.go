@@ -28,6 +28,15 @@ type Notification struct {
 	Priority string         `json:"priority"`
 	Sound    string         `json:"sound"`
 	Data     map[string]any `json:"data"`
+	// Expiration is the Unix time at which APNs discards an undelivered push.
+	Expiration int64          `json:"expiration,omitempty"`
+	Android    *AndroidConfig `json:"android,omitempty"`
+}
+
+// AndroidConfig holds FCM's options.
+type AndroidConfig struct {
+	// TTL is how long FCM keeps an undelivered push, such as "3600s".
+	TTL string `json:"ttl"`
 }
 
 // Response is the body of a 200 response, which gorush also sends when a push fails.
