@@ -1,1 +1,62 @@
-export const files = {};
+import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+import { startActivityAsync } from 'expo-intent-launcher';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+const FLAG_GRANT_READ_URI_PERMISSION = 1;
+
+// The system can empty the cache directory, where the pickers leave their files. iOS moves the
+// document directory on each update, so a draft stores a file's id and never its URI.
+const getDraftDirectory = () => new Directory(Paths.document, 'draft-files');
+const getDraftFile = (fileId) => new File(getDraftDirectory(), fileId);
+const getDownloadDirectory = () => new Directory(Paths.cache, 'attachments');
+
+function ensureDirectory(directory) {
+  directory.create({ intermediates: true, idempotent: true });
+  return directory;
+}
+
+function deleteEntry(entry) {
+  if (entry.exists) {
+    entry.delete();
+  }
+}
+
+function openFile(file, mime) {
+  if (Platform.OS === 'android') {
+    return startActivityAsync('android.intent.action.VIEW', {
+      data: file.contentUri,
+      type: mime,
+      flags: FLAG_GRANT_READ_URI_PERMISSION,
+    });
+  }
+  return shareAsync(file.uri);
+}
+
+export const files = {
+  async saveDraftFile(fileId, sourceUri) {
+    await new File(sourceUri).move(new File(ensureDirectory(getDraftDirectory()), fileId));
+  },
+  getDraftFileUri: (fileId) => getDraftFile(fileId).uri,
+  listDraftFileIds: () =>
+    ensureDirectory(getDraftDirectory())
+      .list()
+      .map(({ name }) => name),
+  deleteDraftFile: (fileId) => deleteEntry(getDraftFile(fileId)),
+
+  /** Returns a draft file as a FormData value. */
+  createUploadPart: ({ id, name, mime }) => ({ uri: getDraftFile(id).uri, name, type: mime }),
+
+  /** Downloads an attachment and hands it to the system. Rejects if no app opens its type. */
+  async openAttachment({ id, url, name, mime }) {
+    const directory = ensureDirectory(new Directory(getDownloadDirectory(), id));
+    const file = await File.downloadFileAsync(url, new File(directory, name), { idempotent: true });
+    await openFile(file, mime);
+  },
+
+  async deleteDownloads() {
+    deleteEntry(getDownloadDirectory());
+    await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+  },
+};

@@ -44,6 +44,17 @@ export function updateDraft(draftKey, changes) {
   useDraftStore.setState(({ drafts }) => ({ drafts: { ...drafts, [draftKey]: updatedDraft } }));
 }
 
+/** Does nothing if the file was removed meanwhile. */
+export function setDraftAttachmentId(draftKey, fileId, attachmentId) {
+  updateDraft(draftKey, ({ files }) => ({
+    files: files.map((file) => (file.id === fileId ? { ...file, attachmentId } : file)),
+  }));
+}
+
+export function removeDraftFile(draftKey, fileId) {
+  updateDraft(draftKey, ({ files }) => ({ files: files.filter(({ id }) => id !== fileId) }));
+}
+
 function removeDrafts(shouldRemove) {
   useDraftStore.setState(({ drafts }) => ({
     drafts: omitBy(drafts, (draft, draftKey) => shouldRemove(draftKey)),

@@ -36,3 +36,8 @@ export function isFileRefusal(error) {
     error.code,
   );
 }
+
+/** The signed URL changes with each response, so the image cache is keyed by id. */
+export function getImageSource({ id, url }) {
+  return { uri: url, cacheKey: id };
+}

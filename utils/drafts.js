@@ -50,7 +50,6 @@ export function subtractMessage(draft, message) {
     ...draft,
     body: body.startsWith(message.body) ? body.slice(message.body.length).trimStart() : draft.body,
     files: draft.files.filter(({ attachmentId }) => !sentAttachmentIds.includes(attachmentId)),
-    idempotencyKey: undefined,
   };
   // The mode stays, so that a second note is not emailed by accident.
   return hasMessageContent(remainder)

@@ -1,0 +1,107 @@
+import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+
+import { ApiError } from '../api/ApiError';
+import { createMessage } from '../api/messages';
+import { useServices } from '../context/ServicesProvider';
+import { getDraft, selectDraft, updateDraft, useDraftStore } from '../store/draftStore';
+import { normalizeBody } from '../utils/drafts';
+import { useDraftKey } from './useDraftKey';
+import { useRefetchWithoutSocket } from './useRefetchWithoutSocket';
+import { useSettleDraft } from './useSettleDraft';
+import { useThreadCache } from './useThreadCache';
+import { useUploadDraftFile } from './useUploadDraftFile';
+
+/**
+ * Sends a ticket's draft. The draft keeps its content and its idempotency key until the app has
+ * seen the stored message, so a retry, also after a restart, stores no second one.
+ *
+ * @param {object} options
+ * @param {(latestMessageId: string) => void} options.onUnseenMessages The send was refused, and the thread now has the new messages.
+ */
+export function useSendMessage(ticketId, { seenMessageId, onSent, onUnseenMessages }) {
+  const { haptics } = useServices();
+  const draftKey = useDraftKey(ticketId);
+  const threadCache = useThreadCache();
+  const settleDraft = useSettleDraft();
+  const uploadDraftFile = useUploadDraftFile(draftKey);
+  const refetchWithoutSocket = useRefetchWithoutSocket();
+  const unsettledKey = useDraftStore((state) => selectDraft(state, draftKey).idempotencyKey);
+
+  async function ensureUploaded(file, unavailableIds) {
+    if (file.attachmentId && !unavailableIds.includes(file.attachmentId)) {
+      return file;
+    }
+    try {
+      return { ...file, attachmentId: await uploadDraftFile(file) };
+    } catch (error) {
+      throw new ApiError({
+        code: 'upload_failed',
+        message: `upload of draft file ${file.id} failed: ${error.message}`,
+      });
+    }
+  }
+
+  async function postDraft(draft, unavailableIds = []) {
+    const files = await Promise.all(
+      draft.files.map((file) => ensureUploaded(file, unavailableIds)),
+    );
+    try {
+      return await createMessage(ticketId, {
+        body: normalizeBody(draft.body),
+        isInternal: draft.isInternal,
+        attachmentIds: files.map(({ attachmentId }) => attachmentId),
+        mentionedUserIds: draft.isInternal ? draft.mentionedUserIds : [],
+        ticketChanges: draft.ticketChanges,
+        lastSeenMessageId: seenMessageId,
+        idempotencyKey: draft.idempotencyKey,
+      });
+    } catch (error) {
+      // The server deletes the uploads of an old draft. They are uploaded again, once.
+      if (error.code === 'attachment_unavailable' && unavailableIds.length === 0) {
+        return postDraft({ ...draft, files }, error.details.attachmentIds);
+      }
+      throw error;
+    }
+  }
+
+  async function handleRefusal({ code }) {
+    if (code === 'unseen_messages') {
+      await threadCache.refetchThread(ticketId);
+      onUnseenMessages(threadCache.getMessages(ticketId)[0]?.id);
+    } else if (code === 'idempotency_key_reused') {
+      await threadCache.refetchThread(ticketId);
+      threadCache.getMessages(ticketId).forEach(settleDraft);
+      updateDraft(draftKey, { idempotencyKey: undefined });
+    } else if (code === 'ticket_closed') {
+      refetchWithoutSocket();
+    }
+  }
+
+  const mutation = useMutation({
+    mutationFn: (draft) => postDraft(draft),
+    onError: handleRefusal,
+    onSuccess(message) {
+      settleDraft(message);
+      threadCache.insertMessage(message);
+      refetchWithoutSocket();
+      haptics.playLightImpact();
+      onSent();
+    },
+  });
+
+  function sendDraft() {
+    updateDraft(draftKey, ({ idempotencyKey = randomUUID() }) => ({ idempotencyKey }));
+    mutation.mutate(getDraft(draftKey));
+  }
+
+  // An event can confirm a message before its response arrives, or after that was lost.
+  const isConfirmed = mutation.variables?.idempotencyKey !== unsettledKey;
+  const isErrorCurrent = !isConfirmed || mutation.error?.code === 'idempotency_key_reused';
+
+  return {
+    sendDraft,
+    isSending: mutation.isPending && !isConfirmed,
+    sendError: isErrorCurrent ? mutation.error : null,
+  };
+}

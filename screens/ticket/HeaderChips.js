@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Button from '../../components/Button';
+import Chip from '../../components/Chip';
+import PriorityChip from '../../components/ticket/PriorityChip';
+import SlaLabel from '../../components/ticket/SlaLabel';
+import StatusChip from '../../components/ticket/StatusChip';
+import Touchable from '../../components/Touchable';
+import { SPACING } from '../../constants/tokens';
+import { useCurrentUserId } from '../../hooks/useCurrentUser';
+import { useTicketActions } from '../inbox/useTicketActions';
+
+export default function HeaderChips({ ticket, onPress }) {
+  const { t } = useTranslation('ticket');
+  const userId = useCurrentUserId();
+  const takeAction = useTicketActions(ticket).find(({ name }) => name === 'take');
+  const canTake = Boolean(takeAction) && !ticket.assigneeId;
+  const assigneeLabel =
+    ticket.assigneeId === userId ? t('you') : (ticket.assigneeName ?? t('inbox:fields.noAssignee'));
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        accessibilityHint={t('properties.title')}
+        hitSlop={SPACING.cardGap}
+        onPress={onPress}
+        style={styles.chips}
+      >
+        <StatusChip status={ticket.status} />
+        <PriorityChip priority={ticket.priority} />
+        {!canTake && <Chip icon="person-outline" label={assigneeLabel} />}
+        {ticket.groupName && <Chip icon="people-outline" label={ticket.groupName} />}
+        <SlaLabel ticket={ticket} />
+      </Touchable>
+      {canTake && (
+        <Button
+          variant="header"
+          icon={takeAction.icon}
+          label={takeAction.label}
+          onPress={takeAction.onPress}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+});
