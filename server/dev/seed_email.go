@@ -4,5 +4,6 @@ import "context"
 
 // settleSeededEmail marks the emails of the sample history as sent, so that none goes out.
 func (s *seeder) settleSeededEmail(ctx context.Context) error {
-	return nil
+	_, err := s.DB.Exec(ctx, "UPDATE outbound_emails SET status = 'sent' WHERE status = 'pending'")
+	return err
 }

@@ -1,0 +1,45 @@
+-- name: GetSupportAddress :one
+-- Prefers the mailbox that received a message of the thread.
+SELECT address FROM mailboxes
+WHERE mailboxes.workspace_id = @workspace_id
+ORDER BY EXISTS (
+  SELECT FROM inbound_emails
+  WHERE inbound_emails.message_id = ANY(@message_ids::text[]) AND inbound_emails.mailbox_id = mailboxes.id
+) DESC, id
+LIMIT 1;
+
+-- name: CreateEmail :exec
+INSERT INTO outbound_emails (id, workspace_id, message_id, sender_address, encrypted_content, next_attempt_at)
+VALUES (@id, @workspace_id, @message_id, @sender_address, @encrypted_content, @next_attempt_at);
+
+-- name: ListDueEmailIDs :many
+SELECT id FROM outbound_emails WHERE status = 'pending' AND next_attempt_at <= @now ORDER BY next_attempt_at, id LIMIT 500;
+
+-- name: StartAttempt :execrows
+-- Schedules the next attempt first, so that a crash during this one is retried with backoff too.
+-- The delay doubles from 5 seconds to 15 minutes.
+UPDATE outbound_emails
+SET attempt_count = attempt_count + 1, last_error = '',
+  next_attempt_at = sqlc.arg(now)::timestamptz + make_interval(secs => least(5 * power(2, attempt_count), 900))
+WHERE id = (
+  SELECT due.id FROM outbound_emails AS due
+  WHERE due.id = @id AND due.status = 'pending' AND due.next_attempt_at <= @now
+  FOR NO KEY UPDATE SKIP LOCKED
+);
+
+-- name: LockPendingEmail :one
+SELECT * FROM outbound_emails WHERE id = @id AND status = 'pending' FOR NO KEY UPDATE;
+
+-- name: FinishAttempt :exec
+UPDATE outbound_emails
+SET status = @status, last_error = @last_error,
+  encrypted_content = CASE WHEN sqlc.arg(status) = 'pending' THEN encrypted_content END
+WHERE id = @id;
+
+-- name: MarkEmailBounced :one
+UPDATE outbound_emails SET status = 'failed', last_error = 'bounced', encrypted_content = NULL
+WHERE workspace_id = @workspace_id AND message_id = @message_id AND status <> 'failed'
+RETURNING id;
+
+-- name: DeleteAccountEmails :exec
+DELETE FROM outbound_emails WHERE workspace_id IS NULL AND status <> 'pending' AND next_attempt_at < @cutoff;

@@ -1,0 +1,36 @@
+-- +goose Up
+CREATE TABLE mailboxes (
+  -- UUIDv7: the lowest id of a workspace is its default sender.
+  id uuid PRIMARY KEY,
+  workspace_id uuid NOT NULL REFERENCES workspaces ON DELETE CASCADE,
+  address text NOT NULL UNIQUE,
+  default_group_id uuid,
+  -- Empty for an address whose mail arrives through `covedesk email import`.
+  imap_host text NOT NULL,
+  imap_port integer NOT NULL,
+  imap_security text NOT NULL,
+  imap_username text NOT NULL,
+  encrypted_imap_password bytea NOT NULL,
+  imap_mailbox_name text NOT NULL,
+  -- Every message up to last_uid is handled. UIDs are comparable only within one uid_validity.
+  uid_validity bigint NOT NULL,
+  last_uid bigint NOT NULL,
+  -- When the mailbox last had no unhandled message.
+  synchronized_at timestamptz NOT NULL,
+  -- One instance polls at a time, until this lease ends.
+  next_poll_at timestamptz NOT NULL,
+  -- Cleared by the next successful poll.
+  connection_error text NOT NULL DEFAULT '',
+  -- Describes the latest message that was skipped.
+  message_error text NOT NULL DEFAULT '',
+  FOREIGN KEY (workspace_id, default_group_id) REFERENCES groups (workspace_id, id) ON DELETE SET NULL (default_group_id)
+);
+CREATE INDEX mailboxes_workspace_id_index ON mailboxes (workspace_id);
+
+-- The primary key makes an import idempotent.
+CREATE TABLE inbound_emails (
+  workspace_id uuid NOT NULL REFERENCES workspaces ON DELETE CASCADE,
+  message_id text NOT NULL,
+  mailbox_id uuid REFERENCES mailboxes ON DELETE SET NULL,
+  PRIMARY KEY (message_id, workspace_id)
+);
