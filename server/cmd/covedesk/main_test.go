@@ -7,6 +7,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"github.com/covedesk/covedesk/server/internal/services"
 	"github.com/covedesk/covedesk/server/internal/testserver"
@@ -23,6 +24,14 @@ func runCommand(t *testing.T, server *testserver.Server, standardInput string, a
 	root.SetErr(io.Discard)
 	err := root.ExecuteContext(t.Context())
 	return output.String(), err
+}
+
+// requireOutput is runCommand for a command that must succeed. It trims the output.
+func requireOutput(t *testing.T, server *testserver.Server, arguments ...string) string {
+	t.Helper()
+	output, err := runCommand(t, server, "", arguments...)
+	require.NoError(t, err)
+	return strings.TrimSpace(output)
 }
 
 func TestUnknownSubcommandFails(t *testing.T) {

@@ -6,7 +6,6 @@ import (
 	"fmt"
 	"net/mail"
 	"net/url"
-	"slices"
 	"strings"
 
 	"github.com/caarlos0/env/v11"
@@ -54,8 +53,9 @@ func Parse(variables map[string]string) (Config, error) {
 	return config, errors.Join(
 		validateKey("SIGNING_KEY", config.SigningKey),
 		validateKey("ENCRYPTION_KEY", config.EncryptionKey),
-		validateURL("PUBLIC_URL", config.PublicURL, "https", "http"),
-		validateURL("PUSH_GATEWAY_URL", config.PushGatewayURL, "https", "http"),
+		validateURL("PUBLIC_URL", config.PublicURL),
+		validateRootPath("PUBLIC_URL", config.PublicURL),
+		validateURL("PUSH_GATEWAY_URL", config.PushGatewayURL),
 		validateAddress("SMTP_FROM", config.SMTPFrom),
 	)
 }
@@ -68,13 +68,21 @@ func validateKey(variable, key string) error {
 }
 
 // The error omits the value, because a URL can hold a password.
-func validateURL(variable, value string, schemes ...string) error {
+func validateURL(variable, value string) error {
 	if value == "" {
 		return nil
 	}
 	parsed, err := url.Parse(value)
-	if err != nil || parsed.Host == "" || !slices.Contains(schemes, parsed.Scheme) {
-		return fmt.Errorf("%s must be a URL with a host and the scheme %s", variable, strings.Join(schemes, " or "))
+	if err != nil || parsed.Host == "" || (parsed.Scheme != "https" && parsed.Scheme != "http") {
+		return fmt.Errorf("%s must be an https:// or http:// URL", variable)
+	}
+	return nil
+}
+
+// Pages and the widget refer to /static and /socket.io at the root of the host.
+func validateRootPath(variable, value string) error {
+	if parsed, err := url.Parse(value); err == nil && parsed.Host != "" && parsed.Path != "" {
+		return fmt.Errorf("%s must have no path, got %q", variable, parsed.Path)
 	}
 	return nil
 }
