@@ -32,7 +32,15 @@ const IMPORT_ZONES = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(['dist', 'coverage', 'test-results', 'playwright-report', '**/.expo', '**/*.d.ts']),
+  globalIgnores([
+    'dist',
+    'coverage',
+    'test-results',
+    'playwright-report',
+    '**/.expo',
+    '**/*.d.ts',
+    '**/*.gen.js',
+  ]),
   expoConfig,
   {
     linterOptions: { noInlineConfig: true },

@@ -66,6 +66,12 @@ export function createDateFormatters(languageCode, calendarSettings = {}) {
     /** "22:00" gives "10:00 PM" or "22:00". */
     formatClockTime: (clockTime) => formatTime(moment.utc(clockTime, 'HH:mm')),
 
+    /** Like formatClockTime, but a full hour on a 12-hour clock is "10 PM". */
+    formatShortClockTime(clockTime) {
+      const time = localizeDate(moment.utc(clockTime, 'HH:mm'));
+      return time.format(uses24HourClock || time.minute() > 0 ? timePattern : t('patterns.hour12'));
+    },
+
     /** "Today, 9:32 AM" */
     formatDateTime: (date, timeZone) =>
       t('dateTime', { day: formatDay(date, timeZone), time: formatTime(date, timeZone) }),

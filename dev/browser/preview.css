@@ -20,6 +20,11 @@ textarea {
   outline: none;
 }
 
+/* A phone's multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 [dir='auto'] {
   direction: inherit;
 }

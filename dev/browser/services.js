@@ -1,5 +1,6 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
+import { showInfoToast } from '../../utils/toast';
 import { createFakeServices } from '../fakes';
 
 const DIRECTION_KEY = 'fake-layout-direction';
@@ -21,7 +22,7 @@ function createBrowserLayoutDirection() {
 /** The fakes, connected to what a browser does have: its locale, network state and tabs. */
 export function createBrowserServices() {
   const services = { ...createFakeServices(), layoutDirection: createBrowserLayoutDirection() };
-  const { connectivity, deviceInfo, links } = services;
+  const { connectivity, deviceInfo, links, push } = services;
 
   Object.assign(deviceInfo.settings, {
     locales: getLocales(),
@@ -31,9 +32,11 @@ export function createBrowserServices() {
   window.addEventListener('online', () => connectivity.setConnected(true));
   window.addEventListener('offline', () => connectivity.setConnected(false));
 
-  // Tests read links.openedUrls, and must not load another host.
+  // Tests read what the fakes record instead.
   if (!navigator.webdriver) {
     links.openUrl = async (url) => window.open(url, '_blank', 'noopener');
+    push.displayBanner = ({ title, data }) =>
+      showInfoToast(title, { label: 'Open', onPress: () => push.tapNotification(data) });
   }
 
   return services;

@@ -3,7 +3,7 @@ import { SERVER_URL } from './environment';
 // In this file, `path` is an exact API path without the query, or a RegExp for one. Each function
 // resolves with a function that restores the route.
 
-async function interceptRequests(page, path, handleRoute) {
+export async function interceptRequests(page, path, handleRoute) {
   const matchesUrl = ({ origin, pathname }) =>
     origin === SERVER_URL && (path instanceof RegExp ? path.test(pathname) : pathname === path);
   await page.route(matchesUrl, handleRoute);
