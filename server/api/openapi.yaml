@@ -555,7 +555,7 @@ components:
           $ref: '#/components/schemas/NextCursor'
     NotificationFilter:
       type: object
-      description: An empty filter matches every notification.
+      description: An empty filter matches every notification. Also the payload of the `notification:read` socket event.
       additionalProperties: false
       properties:
         ticketId:

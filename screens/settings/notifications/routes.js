@@ -1,1 +1,5 @@
-export const notificationSettingsRoutes = [];
+import NotificationSettingsScreen from './NotificationSettingsScreen';
+
+export const notificationSettingsRoutes = [
+  { name: 'NotificationSettings', component: NotificationSettingsScreen },
+];

@@ -137,7 +137,7 @@ components:
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
     NotificationFilter:
       type: object
-      description: An empty filter matches every notification.
+      description: An empty filter matches every notification. Also the payload of the `notification:read` socket event.
       additionalProperties: false
       properties:
         ticketId: { type: string, format: uuid }

@@ -17,6 +17,9 @@ func (s *Server) registerNotificationEvents(client *socket.Socket, actor identit
 		}
 		return nil, s.Notifications.ClearForegroundState(ctx, socketID)
 	})
+	handleEvent(s, client, "notification:read", func(ctx context.Context, filter api.NotificationFilter) (any, error) {
+		return s.Notifications.MarkRead(ctx, actor, filter)
+	})
 	handleEvent(s, client, "push:received", func(ctx context.Context, receipt api.PushReceipt) (any, error) {
 		return nil, s.Notifications.CompletePush(ctx, actor.SessionID, receipt.ID)
 	})
