@@ -4,7 +4,7 @@ import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 import { SPACING } from '../constants/tokens';
 import { useTheme } from '../context/ThemeProvider';
 import { useBottomInset } from '../hooks/useBottomInset';
-import { getListItems } from '../utils/pages';
+import { getListItems, loadNextPage } from '../utils/pages';
 import ErrorState from './ErrorState';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingActionButton';
 import ErrorNotice from './ErrorNotice';
@@ -45,17 +45,6 @@ export default function QueryList({
     setIsRefreshing(false);
   }
 
-  async function loadNextPage() {
-    if (!query.hasNextPage || query.isFetchingNextPage || query.isFetchNextPageError) {
-      return;
-    }
-    if (query.isRefetching) {
-      // fetchNextPage would cancel the running refetch and keep its stale rows.
-      await query.refetch({ cancelRefetch: false });
-    }
-    await query.fetchNextPage({ cancelRefetch: false });
-  }
-
   function renderPlaceholder() {
     if (query.data !== undefined) {
       return emptyState;
@@ -86,7 +75,7 @@ export default function QueryList({
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={renderPlaceholder()}
         ListFooterComponent={renderFooter()}
-        onEndReached={loadNextPage}
+        onEndReached={() => loadNextPage(query)}
         onEndReachedThreshold={0.5}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

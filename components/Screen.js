@@ -21,6 +21,8 @@ export default function Screen({
   variant = 'compact',
   title,
   titleDirection,
+  titleHint,
+  onTitlePress,
   subtitle,
   onBack,
   hasBackButton = variant === 'compact' || Boolean(onBack),
@@ -66,6 +68,8 @@ export default function Screen({
         <TitleBar
           title={title}
           titleDirection={titleDirection}
+          titleHint={titleHint}
+          onTitlePress={onTitlePress}
           subtitle={subtitle}
           isLarge={variant === 'large'}
           hasBackButton={hasBackButton}

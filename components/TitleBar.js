@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, SPACING } from '../constants/tokens';
+import Icon from './Icon';
 import IconButton from './IconButton';
 import Text from './Text';
+import Touchable from './Touchable';
 
 // The header does not scroll, so its text scales less than the content under it.
 const MAX_TITLE_SCALE = 1.4;
@@ -12,39 +14,55 @@ const MAX_TITLE_SCALE = 1.4;
 export default function TitleBar({
   title,
   titleDirection,
+  titleHint,
+  onTitlePress,
   subtitle,
   isLarge,
   hasBackButton,
   onBack,
   actions,
 }) {
-  return (
-    <View style={styles.bar}>
-      {hasBackButton && <BackButton onPress={onBack} />}
-      <View style={styles.titles}>
-        {Boolean(title) && (
-          <Text
-            role="heading"
-            variant={isLarge ? 'title' : 'heading'}
-            color="onHeader"
-            direction={titleDirection}
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_TITLE_SCALE}
-          >
-            {title}
-          </Text>
-        )}
-        {Boolean(subtitle) && (
+  const titles = (
+    <>
+      {Boolean(title) && (
+        <Text
+          role="heading"
+          variant={isLarge ? 'title' : 'heading'}
+          color="onHeader"
+          direction={titleDirection}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        >
+          {title}
+        </Text>
+      )}
+      {Boolean(subtitle) && (
+        <View style={styles.subtitleRow}>
           <Text
             variant="secondary"
+            style={styles.subtitle}
             color="onHeaderSecondary"
             numberOfLines={2}
             maxFontSizeMultiplier={MAX_TITLE_SCALE}
           >
             {subtitle}
           </Text>
-        )}
-      </View>
+          {onTitlePress && <Icon name="chevron-forward" size={14} color="onHeaderSecondary" />}
+        </View>
+      )}
+    </>
+  );
+
+  return (
+    <View style={styles.bar}>
+      {hasBackButton && <BackButton onPress={onBack} />}
+      {onTitlePress ? (
+        <Touchable accessibilityHint={titleHint} onPress={onTitlePress} style={styles.titles}>
+          {titles}
+        </Touchable>
+      ) : (
+        <View style={styles.titles}>{titles}</View>
+      )}
       {actions}
     </View>
   );
@@ -71,5 +89,7 @@ const styles = StyleSheet.create({
     gap: SPACING.cardGap,
     minHeight: MIN_TOUCH_SIZE,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
+  subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  subtitle: { flexShrink: 1 },
 });

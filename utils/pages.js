@@ -19,3 +19,15 @@ export function mapListItems(data, mapItem) {
     pages: data.pages.map((page) => ({ ...page, items: page.items.flatMap(mapItem) })),
   };
 }
+
+/** Fetches the next page of an infinite `query`, unless that page is absent, loading or failed. */
+export async function loadNextPage(query) {
+  if (!query.hasNextPage || query.isFetchingNextPage || query.isFetchNextPageError) {
+    return;
+  }
+  if (query.isRefetching) {
+    // fetchNextPage would cancel the running refetch and keep its stale rows.
+    await query.refetch({ cancelRefetch: false });
+  }
+  await query.fetchNextPage({ cancelRefetch: false });
+}

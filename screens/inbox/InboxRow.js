@@ -3,10 +3,12 @@ import { memo, useState } from 'react';
 
 import SwipeActions from '../../components/SwipeActions';
 import TicketRow from '../../components/ticket/TicketRow';
+import { useHasDraft } from '../../hooks/useHasDraft';
 import { useTicketActions } from './useTicketActions';
 
 function InboxRow({ ticket }) {
   const actions = useTicketActions(ticket);
+  const hasDraft = useHasDraft(ticket.id);
   const [isSwiped, setIsSwiped] = useState(false);
 
   function runAccessibilityAction({ nativeEvent }) {
@@ -17,6 +19,7 @@ function InboxRow({ ticket }) {
     <SwipeActions actions={actions} isOpen={isSwiped} onOpenChange={setIsSwiped}>
       <TicketRow
         ticket={ticket}
+        hasDraft={hasDraft}
         disabled={isSwiped}
         accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
         onAccessibilityAction={runAccessibilityAction}

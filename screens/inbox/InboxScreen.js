@@ -12,6 +12,9 @@ import { useDebouncedSearch } from '../../hooks/useDebouncedSearch';
 import { useInboxTickets } from '../../hooks/useInboxTickets';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useActiveMembership } from '../../hooks/useMemberships';
+import NotificationBell from '../notifications/NotificationBell';
+import PushInvitation from '../notifications/PushInvitation';
+import { useShouldInviteToPush } from '../notifications/useShouldInviteToPush';
 import InboxEmptyState from './InboxEmptyState';
 import InboxRow from './InboxRow';
 import { useListScroll } from './useListScroll';
@@ -20,6 +23,7 @@ export default function InboxScreen({ navigation }) {
   const { t } = useTranslation('inbox');
   const membership = useActiveMembership();
   const isOffline = useIsOffline();
+  const shouldInviteToPush = useShouldInviteToPush();
   const [filter, setFilter] = useState('mine');
   const { searchText, setSearchText, searchQuery } = useDebouncedSearch();
   const listKey = `${filter}:${searchQuery}`;
@@ -40,6 +44,7 @@ export default function InboxScreen({ navigation }) {
       variant="large"
       title={t('title')}
       subtitle={membership?.workspaceName}
+      actions={<NotificationBell />}
       headerContent={
         <>
           <SearchField
@@ -61,6 +66,7 @@ export default function InboxScreen({ navigation }) {
         testID="inbox-list"
         query={query}
         onRefresh={reloadFromTop}
+        header={shouldInviteToPush ? <PushInvitation /> : null}
         renderItem={renderRow}
         skeleton={<SkeletonCard hasChips />}
         emptyState={
