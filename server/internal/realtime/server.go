@@ -6,6 +6,7 @@ import (
 
 	"github.com/gin-gonic/gin"
 	"github.com/zishang520/socket.io/servers/socket/v3"
+	"github.com/zishang520/socket.io/v3/pkg/types"
 
 	"github.com/covedesk/covedesk/server/internal/event"
 	"github.com/covedesk/covedesk/server/internal/services"
@@ -33,6 +34,8 @@ func NewServer(domainServices *services.Services) *Server {
 	options := socket.DefaultServerOptions()
 	options.SetMaxHttpBufferSize(maximumPacketBytes)
 	options.SetServeClient(false)
+	// Sockets authenticate by token, never by cookie, and the visitor handshake checks its own origin.
+	options.SetCors(&types.Cors{Origin: "*"})
 	io := socket.NewServer(nil, options)
 	s := &Server{Services: domainServices, io: io, agents: io.Sockets(), visitors: io.Of("/visitor", nil)}
 	s.registerAgentNamespace()
