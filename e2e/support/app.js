@@ -41,7 +41,7 @@ export async function loadApp(
     await page.addInitScript(`window.configureFakes = ${configureFakes}`);
   }
   await page.goto(PREVIEW_URL);
-  await page.waitForFunction(() => window.covedesk?.getRouteName());
+  await page.getByRole('heading').first().waitFor();
   if (workspaceId) {
     await waitForSocket(page);
   }
@@ -50,6 +50,14 @@ export async function loadApp(
 
 export async function waitForSocket(page) {
   await page.waitForFunction(() => window.covedesk?.getSocketStatus() === 'connected');
+}
+
+export async function waitForIdleQueries(page) {
+  await page.waitForFunction(() => {
+    // The server's own pages have no window.covedesk.
+    const queryClient = window.covedesk?.queryClient;
+    return !queryClient?.isFetching();
+  });
 }
 
 export async function openScreen(page, name, params) {

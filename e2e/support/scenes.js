@@ -1,6 +1,7 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
+import { waitForIdleQueries } from './app';
 import { ROOT_DIRECTORY } from './environment';
 import { test as baseTest } from './fixtures';
 import { createApi, createWorkspace } from './server';
@@ -68,8 +69,7 @@ export const test = baseTest.extend({
       await scene.show?.(sceneContext);
 
       if (!scene.isLoading) {
-        // A scene can end on one of the server's own pages, which has no window.covedesk.
-        await page.waitForFunction(() => !window.covedesk?.queryClient.isFetching());
+        await waitForIdleQueries(page);
       }
       await waitForStableDom(page);
     });

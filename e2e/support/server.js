@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect } from '@playwright/test';
 
 import { SERVER_URL } from './environment';
@@ -55,6 +57,23 @@ export async function createSession({ email, password }, deviceName = 'Preview p
   const [user, memberships] = await Promise.all([api.get('/me'), api.get('/me/memberships')]);
   const workspaceIds = memberships.items.map(({ workspaceId }) => workspaceId);
   return { ...user, password, token, workspaceIds, workspaceId: workspaceIds[0] };
+}
+
+/** Creates a customer and their ticket, assigned to `user`. */
+export async function createAssignedTicket(user, ticketFields) {
+  const api = createApi(user);
+  const customer = await api.post('/customers', {
+    name: 'Maya Okafor',
+    email: `maya.${randomUUID()}@customer.example`,
+  });
+  const ticket = await api.post('/tickets', {
+    requesterId: customer.id,
+    subject: 'Charged twice for January',
+    body: 'We are looking into the second charge.',
+    idempotencyKey: randomUUID(),
+    ...ticketFields,
+  });
+  return api.patch(`/tickets/${ticket.id}`, { assigneeId: user.id });
 }
 
 export async function listEmails(recipient) {
