@@ -182,6 +182,93 @@ paths:
           description: The report is stored.
         default:
           $ref: '#/components/responses/Failure'
+  /customers:
+    get:
+      operationId: listCustomers
+      summary: List or search customers
+      parameters:
+        - $ref: '#/components/parameters/SearchQuery'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: 25 customers, by name. `q` matches the name, the email address and the organization.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomerList'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createCustomer
+      summary: Add a customer
+      description: 409 `customer_exists`, with `details.customerId`, if a customer has the email address.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CustomerInput'
+      responses:
+        '201':
+          description: The customer.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Customer'
+        default:
+          $ref: '#/components/responses/Failure'
+  /customers/{id}:
+    get:
+      operationId: getCustomer
+      summary: Get a customer
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The customer.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Customer'
+        default:
+          $ref: '#/components/responses/Failure'
+    patch:
+      operationId: updateCustomer
+      summary: Change a customer's contact fields
+      description: 409 `customer_exists`, with `details.customerId`, if another customer has the email address.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CustomerChanges'
+      responses:
+        '200':
+          description: The updated customer.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Customer'
+        default:
+          $ref: '#/components/responses/Failure'
+  /customers/{id}/tickets:
+    get:
+      operationId: listCustomerTickets
+      summary: List a customer's ticket history
+      parameters:
+        - $ref: '#/components/parameters/ID'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: 25 tickets, in the inbox's order.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TicketList'
+        default:
+          $ref: '#/components/responses/Failure'
   /notifications:
     get:
       operationId: listNotifications
@@ -300,6 +387,164 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/TestPushResult'
+        default:
+          $ref: '#/components/responses/Failure'
+  /tickets/{id}/messages:
+    get:
+      operationId: listMessages
+      summary: List a ticket's thread
+      parameters:
+        - $ref: '#/components/parameters/ID'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: 25 messages and property changes, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessageList'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createMessage
+      summary: Add a public reply or an internal note
+      description: |
+        The message and `ticketChanges` commit together, under the rules of `PATCH /tickets/{id}`.
+        409 `unseen_messages` if someone else's message is newer than `lastSeenMessageId`.
+        409 `idempotency_key_reused` if the key stored a message with other content.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MessageInput'
+      responses:
+        '201':
+          description: The message, also for a repeated request.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+        default:
+          $ref: '#/components/responses/Failure'
+  /messages/{id}/retry:
+    post:
+      operationId: retryMessageDelivery
+      summary: Email a reply that was not delivered again, to the requester's current address
+      description: A reply whose delivery has not failed is returned unchanged. 409 `ticket_closed` for a closed ticket.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The message.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+        default:
+          $ref: '#/components/responses/Failure'
+  /tickets:
+    get:
+      operationId: listTickets
+      summary: List or search the inbox
+      parameters:
+        - name: filter
+          in: query
+          schema: {$ref: '#/components/schemas/TicketFilter'}
+        - $ref: '#/components/parameters/SearchQuery'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: |
+            25 tickets, unresolved first and then by latest update. `q` matches the subject, the requester's
+            name and the number.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TicketList'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createTicket
+      summary: Create a ticket whose first message is the agent's
+      description: 409 `idempotency_key_reused` if the key created a ticket with other content.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TicketInput'
+      responses:
+        '201':
+          description: The ticket, also for a repeated request.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+        default:
+          $ref: '#/components/responses/Failure'
+  /tickets/{id}:
+    get:
+      operationId: getTicket
+      summary: Get a ticket
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The ticket.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+        default:
+          $ref: '#/components/responses/Failure'
+    patch:
+      operationId: updateTicket
+      summary: Change a ticket's properties
+      description: |
+        403 `reassign_forbidden` if an agent changes the assignee or group of another agent's ticket.
+        409 `ticket_closed` for a closed ticket.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TicketChanges'
+      responses:
+        '200':
+          description: The updated ticket.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+        default:
+          $ref: '#/components/responses/Failure'
+  /tickets/{id}/read:
+    post:
+      operationId: markTicketRead
+      summary: Mark a ticket as read by the signed-in user
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '204':
+          description: The ticket is read.
+        default:
+          $ref: '#/components/responses/Failure'
+  /tags:
+    get:
+      operationId: listTags
+      summary: Suggest tags
+      responses:
+        '200':
+          description: The 50 most frequent tags of the first 1,000 tickets in the inbox.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TagList'
         default:
           $ref: '#/components/responses/Failure'
   /me/memberships:
@@ -501,6 +746,81 @@ components:
           type: string
           maxLength: 30
           example: ios
+    Customer:
+      type: object
+      required: [id, workspaceId, name, email, organization, phone, ticketCount]
+      properties:
+        id:
+          type: string
+          format: uuid
+        workspaceId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        email:
+          type: string
+        organization:
+          type: string
+          nullable: true
+        phone:
+          type: string
+          nullable: true
+        ticketCount:
+          type: integer
+    CustomerList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Customer'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+    CustomerInput:
+      type: object
+      description: A bad address gives 400 `invalid_email`, and a bad number 400 `invalid_phone`.
+      required: [name, email]
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        email:
+          type: string
+          maxLength: 320
+          example: maya@brightline.example
+        organization:
+          type: string
+          maxLength: 100
+          nullable: true
+        phone:
+          type: string
+          maxLength: 40
+          nullable: true
+          example: +1 415 555 0142
+    CustomerChanges:
+      type: object
+      description: An absent field is unchanged. Null or an empty string removes the organization or the phone.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        email:
+          type: string
+          maxLength: 320
+          example: maya.okafor@brightline.example
+        organization:
+          type: string
+          maxLength: 100
+          nullable: true
+        phone:
+          type: string
+          maxLength: 40
+          nullable: true
+          example: +1 415 555 0142
     NotificationKind:
       type: string
       enum: [assigned, replied, mentioned, sla_risk, new_chat, reply_not_delivered, chat_requeued]
@@ -788,15 +1108,407 @@ components:
       properties:
         isForeground:
           type: boolean
+    MessageKind:
+      type: string
+      description: A `change` entry has `changes` and an empty body.
+      enum: [message, change]
+    AuthorType:
+      type: string
+      description: '`system` is the author of automatic property changes.'
+      enum: [agent, customer, system]
+    DeliveryStatus:
+      type: string
+      description: Only an emailed reply has one.
+      enum: [sending, sent, failed]
+    Message:
+      type: object
+      description: |
+        Also the payload of the `ticket:message` socket event, which the workspace receives when an entry is added
+        to a thread or its delivery status changes.
+      required: [id, ticketId, kind, authorType, authorId, authorName, body, isInternal, attachments, createdAt]
+      properties:
+        id:
+          type: string
+          format: uuid
+        ticketId:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/MessageKind'
+        authorType:
+          $ref: '#/components/schemas/AuthorType'
+        authorId:
+          type: string
+          format: uuid
+          nullable: true
+        authorName:
+          type: string
+          description: Empty for the system.
+        body:
+          type: string
+        isInternal:
+          type: boolean
+        attachments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
+        deliveryStatus:
+          $ref: '#/components/schemas/DeliveryStatus'
+        mentions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Mention'
+          x-go-type-skip-optional-pointer: true
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/PropertyChange'
+          x-go-type-skip-optional-pointer: true
+        quotedText:
+          type: string
+          description: The quoted history of an email, which is not part of `body`.
+          x-go-type-skip-optional-pointer: true
+        refusedFiles:
+          type: array
+          items:
+            $ref: '#/components/schemas/RefusedFile'
+          x-go-type-skip-optional-pointer: true
+        isAutomatic:
+          type: boolean
+          description: An automatic email, such as an out-of-office reply.
+          x-go-type-skip-optional-pointer: true
+        isUnverified:
+          type: boolean
+          description: The sender only typed the email address, on the contact page or in a chat.
+          x-go-type-skip-optional-pointer: true
+        idempotencyKey:
+          type: string
+          description: Lets the author's app recognize a message whose response was lost.
+          x-go-type-skip-optional-pointer: true
+        createdAt:
+          type: string
+          format: date-time
+    RefusedFile:
+      type: object
+      description: A file of an email that broke the attachment rules.
+      required: [name, code]
+      properties:
+        name:
+          type: string
+        code:
+          type: string
+          example: attachment_too_large
+    Mention:
+      type: object
+      description: The range [start, end) of `body`, in UTF-16 code units, including the @.
+      required: [userId, start, end]
+      properties:
+        userId:
+          type: string
+          format: uuid
+        start:
+          type: integer
+        end:
+          type: integer
+    PropertyChange:
+      type: object
+      required: [field]
+      properties:
+        field:
+          type: string
+          enum: [status, priority, assignee, group, tags]
+        value:
+          type: string
+          description: The new status, priority, assignee name or group name. Absent if it was removed.
+          x-go-type-skip-optional-pointer: true
+        assigneeId:
+          type: string
+          format: uuid
+        addedTags:
+          type: array
+          items:
+            type: string
+          x-go-type-skip-optional-pointer: true
+        removedTags:
+          type: array
+          items:
+            type: string
+          x-go-type-skip-optional-pointer: true
+    MessageList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+    MessageInput:
+      type: object
+      required: [body, isInternal, idempotencyKey]
+      properties:
+        body:
+          type: string
+          description: May be empty if the message has a file.
+          maxLength: 20000
+          example: I have refunded the second charge.
+        isInternal:
+          type: boolean
+        attachmentIds:
+          type: array
+          maxItems: 10
+          items:
+            type: string
+            format: uuid
+          x-go-type-skip-optional-pointer: true
+        mentionedUserIds:
+          type: array
+          description: Teammates chosen in the picker. They decide an `@name` that fits several members.
+          maxItems: 50
+          items:
+            type: string
+            format: uuid
+          x-go-type-skip-optional-pointer: true
+        ticketChanges:
+          $ref: '#/components/schemas/TicketChanges'
+        lastSeenMessageId:
+          type: string
+          format: uuid
+          description: The newest thread entry, of either kind, that the agent has seen.
+        idempotencyKey:
+          type: string
+          minLength: 1
+          maxLength: 100
+    TicketFilter:
+      type: string
+      description: The default is `all`. `unassigned` holds unresolved tickets only.
+      enum: [mine, unassigned, all]
     TicketStatus:
       type: string
       enum: [new, open, pending, solved, closed]
+      example: open
     TicketPriority:
       type: string
       enum: [low, normal, high, urgent]
+    TicketChannel:
+      type: string
+      enum: [email, chat, web, phone]
+    Ticket:
+      type: object
+      description: |
+        Also the payload of the `ticket:updated` socket event, which the workspace receives when a ticket is
+        created, its properties change or it gets a message.
+      required:
+        - id
+        - workspaceId
+        - number
+        - subject
+        - status
+        - priority
+        - channel
+        - groupId
+        - groupName
+        - assigneeId
+        - assigneeName
+        - requesterId
+        - requester
+        - tags
+        - slaDueAt
+        - isUnread
+        - readerIds
+        - version
+        - createdAt
+        - updatedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        workspaceId:
+          type: string
+          format: uuid
+        number:
+          type: integer
+        subject:
+          type: string
+        status:
+          $ref: '#/components/schemas/TicketStatus'
+        priority:
+          $ref: '#/components/schemas/TicketPriority'
+        channel:
+          $ref: '#/components/schemas/TicketChannel'
+        groupId:
+          type: string
+          format: uuid
+          nullable: true
+        groupName:
+          type: string
+          nullable: true
+        assigneeId:
+          type: string
+          format: uuid
+          nullable: true
+        assigneeName:
+          type: string
+          nullable: true
+        requesterId:
+          type: string
+          format: uuid
+        requester:
+          $ref: '#/components/schemas/Requester'
+        tags:
+          type: array
+          items:
+            type: string
+        slaDueAt:
+          type: string
+          format: date-time
+          nullable: true
+        followUpOf:
+          $ref: '#/components/schemas/TicketReference'
+        isUnread:
+          type: boolean
+          description: In a socket event, the value for every user who is not in `readerIds`.
+        readerIds:
+          type: array
+          description: The users who have seen the latest message.
+          items:
+            type: string
+            format: uuid
+        version:
+          type: integer
+          description: Increases with each change, so that a client can drop an event that arrives late.
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+    Requester:
+      type: object
+      required: [id, name, email, organization]
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        email:
+          type: string
+        organization:
+          type: string
+          nullable: true
+    TicketReference:
+      type: object
+      description: The closed ticket that a follow-up continues.
+      required: [id, number]
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+    TicketList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Ticket'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+        counts:
+          $ref: '#/components/schemas/TicketCounts'
+    TicketCounts:
+      type: object
+      description: Unresolved tickets per filter, whatever the search. Only the first inbox page has them.
+      required: [mine, unassigned, all]
+      properties:
+        mine:
+          type: integer
+        unassigned:
+          type: integer
+        all:
+          type: integer
+    WorkspaceTicketCounts:
+      type: object
+      description: Payload of the `ticket:counts` socket event, sent when a count of unresolved tickets changes.
+      required: [byAssignee, unassigned, all]
+      properties:
+        byAssignee:
+          type: object
+          description: Keyed by user id. A missing user has none.
+          additionalProperties:
+            type: integer
+        unassigned:
+          type: integer
+        all:
+          type: integer
+    TicketRead:
+      type: object
+      description: Payload of the `ticket:read` socket event, sent to the reader's own devices.
+      required: [ticketId]
+      properties:
+        ticketId:
+          type: string
+          format: uuid
+    TicketInput:
+      type: object
+      required: [requesterId, subject, body, idempotencyKey]
+      properties:
+        requesterId:
+          type: string
+          format: uuid
+        subject:
+          type: string
+          minLength: 1
+          maxLength: 200
+        body:
+          type: string
+          maxLength: 20000
+          example: The customer asked for a copy of the invoice.
+        isInternal:
+          type: boolean
+          description: |
+            True unless given, so that nothing is emailed by accident. A note starts a new `phone` ticket, and
+            a public message an open `email` ticket.
+        attachmentIds:
+          type: array
+          maxItems: 10
+          items:
+            type: string
+            format: uuid
+          x-go-type-skip-optional-pointer: true
+        priority:
+          $ref: '#/components/schemas/TicketPriority'
+        assigneeId:
+          type: string
+          format: uuid
+          nullable: true
+        groupId:
+          type: string
+          format: uuid
+          nullable: true
+        tags:
+          type: array
+          maxItems: 20
+          items:
+            type: string
+            maxLength: 40
+        followUpOfTicketId:
+          type: string
+          format: uuid
+          description: A closed ticket.
+        idempotencyKey:
+          type: string
+          minLength: 1
+          maxLength: 100
     TicketChanges:
       type: object
-      description: An absent field is unchanged.
+      description: |
+        An absent field is unchanged. The status can be set to open, pending or solved.
+        A ticket has at most 20 tags, which are stored in lower case.
       properties:
         status:
           $ref: '#/components/schemas/TicketStatus'
@@ -824,6 +1536,16 @@ components:
           items:
             type: string
             maxLength: 40
+    TagList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items:
+            type: string
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
     Role:
       type: string
       enum: [agent, admin]
@@ -976,6 +1698,15 @@ components:
       schema:
         type: string
         maxLength: 2000
+    SearchQuery:
+      name: q
+      in: query
+      description: Words in any order. Letter case and accents are ignored.
+      allowEmptyValue: true
+      x-go-type-skip-optional-pointer: true
+      schema:
+        type: string
+        maxLength: 200
   responses:
     Failure:
       description: The request failed. A 429 carries `Retry-After` in seconds.

@@ -1,0 +1,112 @@
+package ticket_test
+
+import (
+	"net/http"
+	"net/url"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"github.com/covedesk/covedesk/server/api"
+)
+
+func (h helpdesk) searchSubjects(searchText string) []string {
+	return listSubjects(h.agent.ListTickets("q=" + url.QueryEscape(searchText)))
+}
+
+func TestSearchFindsTicketAsTyped(t *testing.T) {
+	t.Parallel()
+	h := startHelpdesk(t)
+	for _, subject := range []string{"Échec du paiement", "申请退款失败", "إلغاء الفاتورة", "Größe falsch", "환불 요청", "パスワードの再設定", "Can't sign in"} {
+		h.workspace.ReceiveTicket(subject)
+	}
+	h.workspace.ReceiveTicketFrom(h.agent.CreateCustomer("Tomás Herrera"), "Scanner")
+	for searchText, expectedSubject := range map[string]string{
+		"echec":               "Échec du paiement",
+		"  PAIEMENT   échec ": "Échec du paiement",
+		"e\u0301chec":         "Échec du paiement",
+		"paie":                "Échec du paiement",
+		"du":                  "Échec du paiement",
+		"退款":                  "申请退款失败",
+		"失败 申请":               "申请退款失败",
+		"الغاء":               "إلغاء الفاتورة",
+		"فاتوره":              "إلغاء الفاتورة",
+		"grosse":              "Größe falsch",
+		"환불":                  "환불 요청",
+		"ﾊﾟｽﾜｰﾄﾞ":             "パスワードの再設定",
+		"can’t sign":          "Can't sign in",
+		"herrera, tomas":      "Scanner",
+		"scanner tomas":       "Scanner",
+		"1001":                "Charged twice",
+		"#1001":               "Charged twice",
+		"١٠٠١":                "Charged twice",
+		"＃１００１":               "Charged twice",
+		"maya 1001":           "Charged twice",
+	} {
+		assert.Equal(t, []string{expectedSubject}, h.searchSubjects(searchText), searchText)
+	}
+}
+
+func TestSearchRequiresEveryWord(t *testing.T) {
+	t.Parallel()
+	h := startHelpdesk(t)
+
+	assert.Empty(t, h.searchSubjects("charged refund"))
+}
+
+func TestSearchHasNoWildcardsOrSyntax(t *testing.T) {
+	t.Parallel()
+	h := startHelpdesk(t)
+	for _, searchText := range []string{"%", "_", `\`, "'", "@word_0 {scope}", "99999999999999999999"} {
+		assert.Empty(t, h.searchSubjects(searchText), searchText)
+	}
+}
+
+func TestSearchListsExactNumberFirstAndOnce(t *testing.T) {
+	t.Parallel()
+	h := startHelpdesk(t)
+	for range 26 {
+		h.workspace.ReceiveTicket("Order 1001")
+	}
+
+	firstPage := h.agent.ListTickets("q=1001")
+	secondPage := h.agent.ListTickets("q=1001&cursor=" + firstPage.NextCursor.MustGet())
+
+	assert.Equal(t, "Charged twice", firstPage.Items[0].Subject)
+	assert.Len(t, firstPage.Items, 25)
+	assert.Equal(t, []string{"Order 1001", "Order 1001"}, listSubjects(secondPage))
+}
+
+func TestSearchStaysInsideFilter(t *testing.T) {
+	t.Parallel()
+	h := startHelpdesk(t)
+	h.agent.AssignTicket(h.workspace.ReceiveTicket("Charged late").ID, h.agent)
+
+	assert.Equal(t, []string{"Charged late"}, listSubjects(h.agent.ListTickets("filter=mine&q=charged")))
+	assert.Empty(t, h.agent.ListTickets("filter=mine&q=1001").Items)
+}
+
+func TestSearchFollowsRenamedRequester(t *testing.T) {
+	t.Parallel()
+	h := startHelpdesk(t)
+
+	h.agent.Patch("/customers/"+h.ticket.RequesterID.String(), api.CustomerChanges{Name: new("Maya Lindqvist")}).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, []string{"Charged twice"}, h.searchSubjects("lindqvist"))
+	assert.Empty(t, h.searchSubjects("okafor"))
+}
+
+func TestSearchFindsTicketsBeyondTheScannedRows(t *testing.T) {
+	t.Parallel()
+	h := startHelpdesk(t)
+	_, err := h.DB.Exec(t.Context(), `
+		INSERT INTO tickets (id, workspace_id, number, subject, status, priority, channel, requester_id, requester_name, created_at, updated_at)
+		SELECT gen_random_uuid(), workspace_id, 10000 + row_index, 'Other', 'solved', priority, channel, requester_id, requester_name, created_at, updated_at
+		FROM tickets, generate_series(1, 5001) AS row_index`)
+	require.NoError(t, err)
+	h.agent.SetTicketStatus(h.ticket.ID, api.TicketStatusSolved)
+	h.workspace.ReceiveTicket("Charged late")
+
+	assert.Equal(t, []string{"Charged late", "Charged twice"}, h.searchSubjects("charged"))
+}
