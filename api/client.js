@@ -16,13 +16,14 @@ export const apiClient = create({
   transitional: { clarifyTimeoutError: true },
 });
 
-function addSessionHeaders(config) {
+function prepareRequest(config) {
   if (config.baseURL) {
     return config;
   }
   const { serverUrl, token } = useSessionStore.getState();
   const { workspaceId } = useWorkspaceStore.getState();
   config.baseURL = serverUrl;
+  config.isSentOffline = !onlineManager.isOnline();
   if (token && !config.headers.has('Authorization')) {
     config.headers.set('Authorization', `Bearer ${token}`);
   }
@@ -42,7 +43,11 @@ function hasCurrentWorkspace({ headers }) {
 
 function handleResponse(response) {
   const { config } = response;
-  onlineManager.setOnline(true);
+  // Going online refetches every query. If a response from that same batch counted too, one
+  // endpoint that keeps failing would cause a request loop.
+  if (config.isSentOffline) {
+    onlineManager.setOnline(true);
+  }
   // A write still resolves, because its caller must learn that the server committed it.
   if (
     config.method === 'get' &&
@@ -95,5 +100,5 @@ function handleFailure(error) {
 }
 
 // Synchronous, so that a request belongs to the workspace that was active at the call.
-apiClient.interceptors.request.use(addSessionHeaders, null, { synchronous: true });
+apiClient.interceptors.request.use(prepareRequest, null, { synchronous: true });
 apiClient.interceptors.response.use(handleResponse, handleFailure);

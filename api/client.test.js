@@ -127,6 +127,15 @@ describe('offline state', () => {
     expect(onlineManager.isOnline()).toBe(true);
   });
 
+  test('does not end with the response to an earlier request', async () => {
+    const failingRequest = requestTickets(NETWORK_ERROR);
+    fakeApi.on('GET /me', () => failingRequest.then(() => ({})));
+
+    await apiClient.get('/me');
+
+    expect(onlineManager.isOnline()).toBe(false);
+  });
+
   test('ignores another server that does not answer', async () => {
     await requestTickets(NETWORK_ERROR, { baseURL: OTHER_SERVER_URL });
 

@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './browser/layoutDirection';
 import './browser/preview.css';
 import './browser/viewport';
 

@@ -25,6 +25,19 @@ textarea {
   field-sizing: content;
 }
 
+/* Inter has no Arabic glyphs. A phone's fallback font keeps the weight. */
+@font-face {
+  font-family: Inter_600SemiBold;
+  src: local('Noto Sans Arabic Bold');
+  unicode-range: U+0600-06FF;
+}
+
+@font-face {
+  font-family: Inter_700Bold;
+  src: local('Noto Sans Arabic Bold');
+  unicode-range: U+0600-06FF;
+}
+
 [dir='auto'] {
   direction: inherit;
 }

@@ -2,26 +2,11 @@ import { getCalendars, getLocales } from 'expo-localization';
 
 import { showInfoToast } from '../../utils/toast';
 import { createFakeServices } from '../fakes';
-
-const DIRECTION_KEY = 'fake-layout-direction';
-
-// As on a phone, the direction is fixed at start and a change reloads the app.
-function createBrowserLayoutDirection() {
-  const currentDirection = localStorage.getItem(DIRECTION_KEY) ?? 'ltr';
-  return {
-    getDirection: () => currentDirection,
-    async applyDirection(direction) {
-      if (direction !== currentDirection) {
-        localStorage.setItem(DIRECTION_KEY, direction);
-        window.location.reload();
-      }
-    },
-  };
-}
+import { layoutDirection } from './layoutDirection';
 
 /** The fakes, connected to what a browser does have: its locale, network state and tabs. */
 export function createBrowserServices() {
-  const services = { ...createFakeServices(), layoutDirection: createBrowserLayoutDirection() };
+  const services = { ...createFakeServices(), layoutDirection };
   const { connectivity, deviceInfo, links, push } = services;
 
   Object.assign(deviceInfo.settings, {
