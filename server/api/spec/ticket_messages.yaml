@@ -67,7 +67,19 @@ components:
       description: |
         Also the payload of the `ticket:message` socket event, which the workspace receives when an entry is added
         to a thread or its delivery status changes.
-      required: [id, ticketId, kind, authorType, authorId, authorName, body, isInternal, attachments, createdAt]
+      required:
+        [
+          id,
+          ticketId,
+          kind,
+          authorType,
+          authorId,
+          authorName,
+          body,
+          isInternal,
+          attachments,
+          createdAt,
+        ]
       properties:
         id: { type: string, format: uuid }
         ticketId: { type: string, format: uuid }

@@ -219,7 +219,8 @@ components:
       properties:
         requesterId: { type: string, format: uuid }
         subject: { type: string, minLength: 1, maxLength: 200 }
-        body: { type: string, maxLength: 20000, example: The customer asked for a copy of the invoice. }
+        body:
+          { type: string, maxLength: 20000, example: The customer asked for a copy of the invoice. }
         isInternal:
           type: boolean
           description: |
