@@ -50,7 +50,11 @@ export default function SheetFrame({ label, header, isTall, onClose, children })
   }, []);
 
   return (
-    <>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}
+    >
       <Animated.View
         entering={FadeIn.duration(TRANSITION_DURATION_MS)}
         exiting={FadeOut.duration(TRANSITION_DURATION_MS)}
@@ -63,46 +67,40 @@ export default function SheetFrame({ label, header, isTall, onClose, children })
           style={styles.backdrop}
         />
       </Animated.View>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}
+      <Animated.View
+        entering={SlideInDown.duration(TRANSITION_DURATION_MS)}
+        exiting={SlideOutDown.duration(TRANSITION_DURATION_MS)}
+        style={isTall ? styles.tall : styles.fitted}
       >
         <Animated.View
-          entering={SlideInDown.duration(TRANSITION_DURATION_MS)}
-          exiting={SlideOutDown.duration(TRANSITION_DURATION_MS)}
-          style={isTall ? styles.tall : styles.fitted}
+          role="dialog"
+          aria-modal
+          aria-label={label}
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.sheet,
+            isTall ? styles.tall : styles.fitted,
+            { paddingBottom: insets.bottom },
+            dragStyle,
+          ]}
         >
-          <Animated.View
-            role="dialog"
-            aria-modal
-            aria-label={label}
-            onAccessibilityEscape={onClose}
-            style={[
-              styles.sheet,
-              isTall ? styles.tall : styles.fitted,
-              { paddingBottom: insets.bottom },
-              dragStyle,
-            ]}
-          >
-            <GestureDetector gesture={dragGesture}>
-              <View collapsable={false}>
-                <View style={styles.handle} />
-                {header}
-              </View>
-            </GestureDetector>
-            {children}
-          </Animated.View>
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false}>
+              <View style={styles.handle} />
+              {header}
+            </View>
+          </GestureDetector>
+          {children}
         </Animated.View>
-      </KeyboardAvoidingView>
-    </>
+      </Animated.View>
+    </KeyboardAvoidingView>
   );
 }
 
 const createStyles = ({ colors }) =>
   StyleSheet.create({
     backdrop: { flex: 1, backgroundColor: colors.backdrop },
-    container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+    container: { flex: 1, justifyContent: 'flex-end' },
     fitted: { flexShrink: 1 },
     tall: { flex: 1 },
     sheet: {

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -8,6 +9,15 @@ import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
+let openRowRef = null;
+
+function closeOtherRow(rowRef) {
+  if (openRowRef !== rowRef) {
+    openRowRef?.current?.close();
+    openRowRef = rowRef;
+  }
+}
+
 /**
  * Reveals `actions` at the end of a row. The row must also offer them as accessibility actions.
  *
@@ -17,8 +27,14 @@ import Touchable from './Touchable';
 export default function SwipeActions({ actions, isOpen, onOpenChange, children }) {
   const { tones } = useTheme();
   const { isRTL } = useLayoutDirection();
+  const rowRef = useRef(null);
 
-  function renderActions(progress, translation, swipeable) {
+  function handleOpenStart() {
+    closeOtherRow(rowRef);
+    onOpenChange(true);
+  }
+
+  function renderActions() {
     return (
       <View aria-hidden={!isOpen} style={styles.actions}>
         {actions.map(({ name, label, icon, tone, onPress }) => (
@@ -26,7 +42,7 @@ export default function SwipeActions({ actions, isOpen, onOpenChange, children }
             key={name}
             tabIndex={isOpen ? 0 : -1}
             onPress={() => {
-              swipeable.close();
+              rowRef.current.close();
               onPress();
             }}
             style={[styles.action, { backgroundColor: tones[tone].background }]}
@@ -43,11 +59,12 @@ export default function SwipeActions({ actions, isOpen, onOpenChange, children }
 
   return (
     <Swipeable
+      ref={rowRef}
       enabled={isOpen || actions.length > 0}
       overshootFriction={8}
       renderLeftActions={isRTL ? renderActions : undefined}
       renderRightActions={isRTL ? undefined : renderActions}
-      onSwipeableOpenStartDrag={() => onOpenChange(true)}
+      onSwipeableOpenStartDrag={handleOpenStart}
       onSwipeableClose={() => onOpenChange(false)}
       containerStyle={styles.container}
     >

@@ -1,13 +1,13 @@
-import { isolateText } from '../utils/bidi';
+import { getTextDirection, isolateText } from '../utils/bidi';
 import { useLayoutDirection } from './useLayoutDirection';
 
-/** Returns a function that joins the non-empty `parts` with " · ". Each part keeps its own order in an RTL layout. */
+/** Returns a function that joins the non-empty `parts` with " · ". Each part keeps its own order. */
 export function useJoinDetails() {
   const { isRTL } = useLayoutDirection();
 
   return (parts) =>
     parts
       .filter(Boolean)
-      .map((part) => (isRTL ? isolateText(part) : part))
+      .map((part) => (isRTL || getTextDirection(part) === 'rtl' ? isolateText(part) : part))
       .join(' · ');
 }
