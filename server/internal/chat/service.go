@@ -2,6 +2,7 @@
 package chat
 
 import (
+	"github.com/covedesk/covedesk/server/internal/chat/store"
 	"github.com/covedesk/covedesk/server/internal/customer"
 	"github.com/covedesk/covedesk/server/internal/notification"
 	"github.com/covedesk/covedesk/server/internal/platform"
@@ -9,9 +10,10 @@ import (
 	"github.com/covedesk/covedesk/server/internal/workspace"
 )
 
-// Service implements the package's operations.
+// Service implements live chat for agents and visitors.
 type Service struct {
 	*platform.Dependencies
+	queries       *store.Queries
 	workspaces    *workspace.Service
 	customers     *customer.Service
 	tickets       *ticket.Service
@@ -20,5 +22,8 @@ type Service struct {
 
 // NewService returns a Service.
 func NewService(dependencies *platform.Dependencies, workspaces *workspace.Service, customers *customer.Service, tickets *ticket.Service, notifications *notification.Service) *Service {
-	return &Service{Dependencies: dependencies, workspaces: workspaces, customers: customers, tickets: tickets, notifications: notifications}
+	return &Service{
+		Dependencies: dependencies, queries: store.New(dependencies.DB),
+		workspaces: workspaces, customers: customers, tickets: tickets, notifications: notifications,
+	}
 }
