@@ -88,7 +88,13 @@ components:
       description: The payload of `widget:config`.
       required: [languages]
       properties:
-        languages: { type: string, maxLength: 500, example: 'de-CH,en', description: In Accept-Language form. }
+        languages:
+          {
+            type: string,
+            maxLength: 500,
+            example: 'de-CH,en',
+            description: In Accept-Language form.,
+          }
     WidgetConfig:
       type: object
       description: The acknowledgement of `widget:config`.

@@ -168,7 +168,8 @@ components:
         name: { type: string, description: Unverified. Empty for an anonymous visitor. }
         email: { type: string, description: Unverified. Empty for an anonymous visitor. }
         isPresent: { type: boolean }
-        customerId: { type: string, format: uuid, description: Set once a chat has become a ticket. }
+        customerId:
+          { type: string, format: uuid, description: Set once a chat has become a ticket. }
         chatId: { type: string, format: uuid, description: The open chat. In visitor lists only. }
         chatAgentId: { type: string, format: uuid, description: The agent of `chatId`. }
     VisitorList:
@@ -186,7 +187,8 @@ components:
     Chat:
       type: object
       description: Also the payload of `chat:new` and `chat:updated`.
-      required: [id, workspaceId, visitorId, visitor, status, startedAt, proactive, unreadCount, version]
+      required:
+        [id, workspaceId, visitorId, visitor, status, startedAt, proactive, unreadCount, version]
       properties:
         id: { type: string, format: uuid }
         workspaceId: { type: string, format: uuid }
@@ -197,10 +199,15 @@ components:
         status: { $ref: '#/components/schemas/ChatStatus' }
         startedAt: { type: string, format: date-time }
         proactive: { type: boolean }
-        unreadCount: { type: integer, description: The visitor's messages that the agent has not read. }
+        unreadCount:
+          { type: integer, description: The visitor's messages that the agent has not read. }
         lastMessage: { $ref: '#/components/schemas/ChatMessagePreview' }
         ticketId: { type: string, format: uuid }
-        version: { type: integer, description: An event with a lower version than the client holds is stale. }
+        version:
+          {
+            type: integer,
+            description: An event with a lower version than the client holds is stale.,
+          }
     ChatMessagePreview:
       type: object
       required: [sender, excerpt, createdAt]
@@ -250,7 +257,8 @@ components:
       type: object
       required: [sequence]
       properties:
-        sequence: { type: integer, minimum: 0, maximum: 1000, description: Of the last message on screen. }
+        sequence:
+          { type: integer, minimum: 0, maximum: 1000, description: Of the last message on screen. }
     ChatConversion:
       type: object
       description: The requester. Each field defaults to what the visitor gave; an anonymous visitor needs both.

@@ -10,6 +10,9 @@ const countriesByTimezone = Object.fromEntries(
   Object.values(zones).map((zone) => [zone.name, zone.countries[0]]),
 );
 
+// The tz database lists two countries for this zone. ISO 3166 assigns the city to Ukraine.
+countriesByTimezone['Europe/Simferopol'] = 'UA';
+
 // Browsers still report legacy names such as Asia/Calcutta.
 for (const link of links) {
   const [target, alias] = link.split('|').sort((a, b) => Number(b in zones) - Number(a in zones));

@@ -25,7 +25,7 @@ type visitorCursor struct {
 
 // ListVisitors returns one page of the visitors who are present, earliest arrival first.
 func (s *Service) ListVisitors(ctx context.Context, workspaceID uuid.UUID, encodedCursor string) (api.VisitorList, error) {
-	after, err := cursor.Decode[visitorCursor](encodedCursor)
+	after, err := cursor.Decode(encodedCursor, visitorCursor{})
 	if err != nil {
 		return api.VisitorList{}, err
 	}
@@ -36,11 +36,13 @@ func (s *Service) ListVisitors(ctx context.Context, workspaceID uuid.UUID, encod
 		return api.VisitorList{}, fmt.Errorf("list visitors of workspace %s: %w", workspaceID, err)
 	}
 	visitors, err := s.loadVisitors(ctx, visitorIDs)
-	if err != nil || len(visitors) <= visitorPageSize {
-		return api.VisitorList{Items: visitors, NextCursor: cursor.None}, err
+	if err != nil {
+		return api.VisitorList{}, err
 	}
-	last := visitors[visitorPageSize-1]
-	return api.VisitorList{Items: visitors[:visitorPageSize], NextCursor: cursor.Encode(visitorCursor{ArrivedAt: last.ArrivedAt, ID: last.ID})}, nil
+	page, nextCursor, err := cursor.SplitPage(visitors, visitorPageSize, func(last api.Visitor) visitorCursor {
+		return visitorCursor{ArrivedAt: last.ArrivedAt, ID: last.ID}
+	})
+	return api.VisitorList{Items: page, NextCursor: nextCursor}, err
 }
 
 // PublishVisitorUpdates sends each workspace one event with the visitors who changed since the last call.

@@ -21,9 +21,9 @@ var defaultPortsByScheme = map[string]string{"http": ":80", "https": ":443"}
 // widgetTextKeys are the messages of localization's widget.json.
 var widgetTextKeys = []string{
 	"open", "openUnread", "close", "online", "away", "chattingWith", "greeting", "greetingAway", "conversation",
-	"messageLabel", "messagePlaceholder", "send", "you", "typing", "notSent", "retry", "reconnecting",
+	"messageLabel", "messagePlaceholder", "send", "you", "typing", "sending", "notSent", "retry", "reconnecting",
 	"waiting", "offline", "opensAt", "ended", "endedWithTicket",
-	"contactPrompt", "nameLabel", "emailLabel", "saveContact", "contactSaved",
+	"contactPrompt", "nameLabel", "emailLabel", "saveContact", "contactSaved", "changeContact",
 	"invalidEmail", "tooLong", "rateLimited", "failure",
 }
 
