@@ -72,3 +72,8 @@ func CallEvent[Data any](connected *Socket, name string, payload any) Data {
 	require.NoError(connected.t, err)
 	return data
 }
+
+// BindToServer returns the workspace as another instance on the same database serves it.
+func (w Workspace) BindToServer(server *Server) Workspace {
+	return Workspace{Workspace: w.Workspace, server: server}
+}
