@@ -1,20 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
-import { useAppStateChange } from '../../../hooks/useAppStateChange';
 import { useMarkChatRead } from '../../../hooks/useChatMutations';
+import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
 import { useSocketStatus } from '../../../hooks/useSocketStatus';
-import { useAppLockStore } from '../../../store/appLockStore';
-
-function useIsScreenVisible() {
-  const isFocused = useIsFocused();
-  const isLocked = useAppLockStore((state) => state.enabledUserId !== null && state.isLocked);
-  const [isAppActive, setIsAppActive] = useState(true);
-
-  useAppStateChange((appState) => setIsAppActive(appState === 'active'));
-
-  return isFocused && isAppActive && !isLocked;
-}
 
 /** Reports the chat as opened and read while the agent can see it. A reconnect repeats the report. */
 export function useReadReceipt({ chatId, messages, isEnabled }) {
