@@ -35,13 +35,14 @@ func (d *devServer) startMailCapture(ctx context.Context, settings *config.Confi
 
 func (d *devServer) registerMailRoutes(routes gin.IRoutes) {
 	routes.GET("/emails", func(c *gin.Context) { c.JSON(http.StatusOK, gin.H{"items": d.smtpServer.ListEmails()}) })
+	routes.POST("/emails", d.handleCustomerEmail)
 }
 
 // buildMailSection returns the value of templates/mail.html.
-func (d *devServer) buildMailSection(_ *gin.Context) any {
+func (d *devServer) buildMailSection(c *gin.Context) any {
 	var views []emailView
 	for _, captured := range slices.Backward(d.smtpServer.ListEmails()) {
 		views = append(views, emailView{Email: captured, Links: linkPattern.FindAllString(captured.Text, -1)})
 	}
-	return gin.H{"Emails": views}
+	return gin.H{"Emails": views, "TicketNumber": c.Query("ticket")}
 }

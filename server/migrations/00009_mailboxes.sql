@@ -17,8 +17,6 @@ CREATE TABLE mailboxes (
   last_uid bigint NOT NULL,
   -- When the mailbox last had no unhandled message.
   synchronized_at timestamptz NOT NULL,
-  -- One instance polls at a time, until this lease ends.
-  next_poll_at timestamptz NOT NULL,
   -- Cleared by the next successful poll.
   connection_error text NOT NULL DEFAULT '',
   -- Describes the latest message that was skipped.
@@ -27,10 +25,9 @@ CREATE TABLE mailboxes (
 );
 CREATE INDEX mailboxes_workspace_id_index ON mailboxes (workspace_id);
 
--- The primary key makes an import idempotent.
+-- The support address that received each email, from which its ticket is answered.
 CREATE TABLE inbound_emails (
-  workspace_id uuid NOT NULL REFERENCES workspaces ON DELETE CASCADE,
   message_id text NOT NULL,
-  mailbox_id uuid REFERENCES mailboxes ON DELETE SET NULL,
-  PRIMARY KEY (message_id, workspace_id)
+  mailbox_id uuid NOT NULL REFERENCES mailboxes ON DELETE CASCADE,
+  PRIMARY KEY (message_id, mailbox_id)
 );

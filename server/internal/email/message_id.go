@@ -9,8 +9,8 @@ import (
 
 const maximumReferenceCount = 20
 
-// Visible ASCII without angle brackets, short enough for one header line.
-var messageIDPattern = regexp.MustCompile(`^[!-;=?-~]{1,900}$`)
+// Visible ASCII without angle brackets, short enough for a header line and an index entry.
+var messageIDPattern = regexp.MustCompile(`^[!-;=?-~]{1,600}$`)
 
 // IsValidMessageID reports whether messageID can be written between angle brackets in a header.
 func IsValidMessageID(messageID string) bool {
