@@ -3,6 +3,9 @@ paths:
     post:
       operationId: signIn
       summary: Sign in with an email address and password
+      description: |
+        Errors: 404 `account_not_found`, 401 `invalid_password` or `password_not_set`, 403 `mfa_blocked`,
+        429 `rate_limited`.
       security: []
       requestBody:
         required: true
@@ -15,6 +18,40 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/SignInResult' }
+        default: { $ref: '#/components/responses/Failure' }
+  /auth/mfa:
+    post:
+      operationId: answerChallenge
+      summary: Finish a sign-in with an authenticator code or a recovery code
+      description: |
+        Errors: 400 `invalid_code` or `code_already_used` with `details.remainingAttemptCount`,
+        401 `challenge_expired`, 403 `mfa_blocked`, 429 `mfa_locked`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ChallengeAnswer' }
+      responses:
+        '200':
+          description: The token of the new session.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SessionToken' }
+        default: { $ref: '#/components/responses/Failure' }
+  /auth/reset:
+    post:
+      operationId: requestPasswordReset
+      summary: Email a link that sets a new password
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PasswordResetInput' }
+      responses:
+        '204':
+          description: The answer for every address, with or without an account.
         default: { $ref: '#/components/responses/Failure' }
   /me:
     get:
@@ -61,6 +98,30 @@ components:
         status: { type: string, enum: [authenticated, mfa_required] }
         token: { type: string, x-go-type-skip-optional-pointer: true }
         challengeToken: { type: string, x-go-type-skip-optional-pointer: true }
+        retryAfterSeconds:
+          type: integer
+          description: The remaining time of a lockout that earlier wrong codes caused.
+          x-go-type-skip-optional-pointer: true
+    SecondFactorCode:
+      type: string
+      description: Six ASCII, Arabic-Indic or full-width digits, or a recovery code. Case, spaces and hyphens are ignored.
+      maxLength: 100
+    ChallengeAnswer:
+      type: object
+      required: [challengeToken, code]
+      properties:
+        challengeToken: { type: string, maxLength: 1000 }
+        code: { $ref: '#/components/schemas/SecondFactorCode' }
+    SessionToken:
+      type: object
+      required: [token]
+      properties:
+        token: { type: string }
+    PasswordResetInput:
+      type: object
+      required: [email]
+      properties:
+        email: { type: string, maxLength: 320 }
     User:
       type: object
       required: [id, email, displayName, locale, timezone, mfaEnabled]

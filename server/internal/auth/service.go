@@ -7,6 +7,8 @@ import (
 	"github.com/covedesk/covedesk/server/internal/platform"
 )
 
+const productName = "Covedesk"
+
 // Service implements sign-in and account security.
 type Service struct {
 	*platform.Dependencies

@@ -2,10 +2,8 @@ package auth
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
-	"golang.org/x/crypto/bcrypt"
 
 	"github.com/covedesk/covedesk/server/api"
 	"github.com/covedesk/covedesk/server/internal/apperror"
@@ -38,8 +36,8 @@ func (s *Service) CreateUser(ctx context.Context, input NewUser) (api.User, erro
 	}
 	var passwordHash []byte
 	if input.Password != "" {
-		if passwordHash, err = bcrypt.GenerateFromPassword([]byte(input.Password), s.Config.PasswordHashCost); err != nil {
-			return api.User{}, fmt.Errorf("hash password: %w", err)
+		if passwordHash, err = s.hashPassword(input.Password); err != nil {
+			return api.User{}, err
 		}
 	}
 	user, err := s.queries.CreateUser(ctx, store.CreateUserParams{
@@ -81,6 +79,6 @@ func convertUser(user store.User) api.User {
 		DisplayName: user.DisplayName,
 		Locale:      api.Locale(user.Locale),
 		Timezone:    user.Timezone,
-		MfaEnabled:  user.EncryptedTOTPSecret != nil,
+		MfaEnabled:  hasTwoFactor(user),
 	}
 }
