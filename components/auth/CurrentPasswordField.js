@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import FormField from '../FormField';
 import PasswordField from '../PasswordField';
 
-/** The field of a `useCredentialForm` that a password manager fills. */
-export default function CurrentPasswordField({ form, ...fieldProps }) {
+/** The password field of a `useCredentialForm`. Return focuses `nextFieldName`, or else submits. */
+export default function CurrentPasswordField({ form, nextFieldName, ...fieldProps }) {
   const { t } = useTranslation('auth');
 
   return (
@@ -15,8 +15,9 @@ export default function CurrentPasswordField({ form, ...fieldProps }) {
       rules={{ required: t('password.required') }}
       label={t('password.label')}
       autoComplete="current-password"
-      enterKeyHint="go"
-      onSubmitEditing={form.submit}
+      enterKeyHint={nextFieldName ? 'next' : 'go'}
+      submitBehavior={nextFieldName ? 'submit' : 'blurAndSubmit'}
+      onSubmitEditing={nextFieldName ? () => form.setFocus(nextFieldName) : form.submit}
       {...fieldProps}
     />
   );

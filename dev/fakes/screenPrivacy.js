@@ -1,3 +1,12 @@
 export function createFakeScreenPrivacy() {
-  return {};
+  const screenPrivacy = {
+    isProtected: false,
+    async enableProtection() {
+      screenPrivacy.isProtected = true;
+    },
+    async disableProtection() {
+      screenPrivacy.isProtected = false;
+    },
+  };
+  return screenPrivacy;
 }

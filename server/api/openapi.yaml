@@ -101,6 +101,9 @@ paths:
     post:
       operationId: signIn
       summary: Sign in with an email address and password
+      description: |
+        Errors: 404 `account_not_found`, 401 `invalid_password` or `password_not_set`, 403 `mfa_blocked`,
+        429 `rate_limited`.
       security: []
       requestBody:
         required: true
@@ -115,6 +118,45 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/SignInResult'
+        default:
+          $ref: '#/components/responses/Failure'
+  /auth/mfa:
+    post:
+      operationId: answerChallenge
+      summary: Finish a sign-in with an authenticator code or a recovery code
+      description: |
+        Errors: 400 `invalid_code` or `code_already_used` with `details.remainingAttemptCount`,
+        401 `challenge_expired`, 403 `mfa_blocked`, 429 `mfa_locked`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChallengeAnswer'
+      responses:
+        '200':
+          description: The token of the new session.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionToken'
+        default:
+          $ref: '#/components/responses/Failure'
+  /auth/reset:
+    post:
+      operationId: requestPasswordReset
+      summary: Email a link that sets a new password
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetInput'
+      responses:
+        '204':
+          description: The answer for every address, with or without an account.
         default:
           $ref: '#/components/responses/Failure'
   /me:
@@ -364,6 +406,143 @@ paths:
           description: The report is stored.
         default:
           $ref: '#/components/responses/Failure'
+  /me/password:
+    post:
+      operationId: changePassword
+      summary: Change the password and revoke the other sessions
+      description: |
+        Errors: 400 `invalid_password`, `password_too_short`, `password_too_long`, `password_too_common` or
+        `password_unchanged`, 429 `rate_limited`.
+      security: [{session: []}]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChange'
+      responses:
+        '204':
+          description: The password is changed.
+        default:
+          $ref: '#/components/responses/Failure'
+  /me/password/verify:
+    post:
+      operationId: verifyPassword
+      summary: Check the password, to unlock the app
+      description: |
+        Errors: 400 `invalid_password`, 429 `rate_limited`.
+      security: [{session: []}]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordProof'
+      responses:
+        '204':
+          description: The password is correct.
+        default:
+          $ref: '#/components/responses/Failure'
+  /me/two-factor:
+    get:
+      operationId: getTwoFactorStatus
+      summary: Get the state of two-factor sign-in
+      security: [{session: []}]
+      responses:
+        '200':
+          description: The state.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TwoFactorStatus'
+        default:
+          $ref: '#/components/responses/Failure'
+  /me/two-factor/enroll:
+    post:
+      operationId: startTwoFactorEnrollment
+      summary: Create a TOTP secret that this session can confirm within 30 minutes
+      description: |
+        Errors: 400 `invalid_password`, 409 `two_factor_enabled`, 429 `rate_limited`.
+      security: [{session: []}]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordProof'
+      responses:
+        '200':
+          description: The secret.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TwoFactorEnrollment'
+        default:
+          $ref: '#/components/responses/Failure'
+  /me/two-factor/enable:
+    post:
+      operationId: enableTwoFactor
+      summary: Confirm the new secret with a code and turn two-factor sign-in on
+      description: |
+        Errors: 400 `invalid_code`, 409 `enrollment_expired` or `two_factor_enabled`.
+      security: [{session: []}]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EnrollmentConfirmation'
+      responses:
+        '200':
+          description: The recovery codes, which are returned only once.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecoveryCodes'
+        default:
+          $ref: '#/components/responses/Failure'
+  /me/two-factor/recovery-codes:
+    post:
+      operationId: regenerateRecoveryCodes
+      summary: Replace the recovery codes
+      description: |
+        Errors: 400 `invalid_password`, 409 `two_factor_disabled`, 429 `rate_limited`, and the code errors of
+        `POST /auth/mfa`, whose lockout this operation shares.
+      security: [{session: []}]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TwoFactorProof'
+      responses:
+        '200':
+          description: The recovery codes, which are returned only once.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecoveryCodes'
+        default:
+          $ref: '#/components/responses/Failure'
+  /me/two-factor/disable:
+    post:
+      operationId: disableTwoFactor
+      summary: Turn two-factor sign-in off
+      description: |
+        Errors: 400 `invalid_password`, 409 `two_factor_disabled`, 429 `rate_limited`, and the code errors of
+        `POST /auth/mfa`, whose lockout this operation shares.
+      security: [{session: []}]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TwoFactorProof'
+      responses:
+        '204':
+          description: Two-factor sign-in is off.
+        default:
+          $ref: '#/components/responses/Failure'
   /customers:
     get:
       operationId: listCustomers
@@ -569,6 +748,51 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/TestPushResult'
+        default:
+          $ref: '#/components/responses/Failure'
+  /auth/logout:
+    post:
+      operationId: signOut
+      summary: Revoke the calling session
+      security: [{session: []}]
+      responses:
+        '204':
+          description: The session is revoked.
+        default:
+          $ref: '#/components/responses/Failure'
+  /sessions:
+    get:
+      operationId: listSessions
+      summary: List the user's active sessions
+      security: [{session: []}]
+      responses:
+        '200':
+          description: Every session, by latest activity.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionList'
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: revokeOtherSessions
+      summary: Revoke every session except the calling one
+      security: [{session: []}]
+      responses:
+        '204':
+          description: The sessions are revoked.
+        default:
+          $ref: '#/components/responses/Failure'
+  /sessions/{id}:
+    delete:
+      operationId: revokeSession
+      summary: Revoke one of the user's sessions
+      security: [{session: []}]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '204':
+          description: The session is revoked.
         default:
           $ref: '#/components/responses/Failure'
   /tickets/{id}/messages:
@@ -832,6 +1056,36 @@ components:
         challengeToken:
           type: string
           x-go-type-skip-optional-pointer: true
+        retryAfterSeconds:
+          type: integer
+          description: The remaining time of a lockout that earlier wrong codes caused.
+          x-go-type-skip-optional-pointer: true
+    SecondFactorCode:
+      type: string
+      description: Six ASCII, Arabic-Indic or full-width digits, or a recovery code. Case, spaces and hyphens are ignored.
+      maxLength: 100
+    ChallengeAnswer:
+      type: object
+      required: [challengeToken, code]
+      properties:
+        challengeToken:
+          type: string
+          maxLength: 1000
+        code:
+          $ref: '#/components/schemas/SecondFactorCode'
+    SessionToken:
+      type: object
+      required: [token]
+      properties:
+        token:
+          type: string
+    PasswordResetInput:
+      type: object
+      required: [email]
+      properties:
+        email:
+          type: string
+          maxLength: 320
     User:
       type: object
       required: [id, email, displayName, locale, timezone, mfaEnabled]
@@ -1357,6 +1611,66 @@ components:
           type: string
           maxLength: 30
           example: ios
+    PasswordChange:
+      type: object
+      required: [currentPassword, newPassword]
+      properties:
+        currentPassword:
+          type: string
+          maxLength: 1024
+        newPassword:
+          type: string
+          maxLength: 1024
+          description: At least 8 characters, at most 72 UTF-8 bytes, and not a common password.
+    PasswordProof:
+      type: object
+      required: [password]
+      properties:
+        password:
+          type: string
+          maxLength: 1024
+    TwoFactorProof:
+      type: object
+      required: [password, code]
+      properties:
+        password:
+          type: string
+          maxLength: 1024
+        code:
+          $ref: '#/components/schemas/SecondFactorCode'
+    TwoFactorStatus:
+      type: object
+      required: [isEnabled, recoveryCodeCount]
+      properties:
+        isEnabled:
+          type: boolean
+        recoveryCodeCount:
+          type: integer
+          description: The number of unused recovery codes.
+    TwoFactorEnrollment:
+      type: object
+      required: [secret, otpauthUrl]
+      properties:
+        secret:
+          type: string
+          description: Base32.
+        otpauthUrl:
+          type: string
+    EnrollmentConfirmation:
+      type: object
+      required: [code]
+      properties:
+        code:
+          type: string
+          maxLength: 100
+    RecoveryCodes:
+      type: object
+      required: [recoveryCodes]
+      properties:
+        recoveryCodes:
+          type: array
+          items:
+            type: string
     Customer:
       type: object
       required: [id, workspaceId, name, email, organization, phone, ticketCount]
@@ -1719,6 +2033,36 @@ components:
       properties:
         isForeground:
           type: boolean
+    Session:
+      type: object
+      required: [id, userId, deviceName, platform, lastSeenAt, isCurrent]
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        deviceName:
+          type: string
+        platform:
+          type: string
+        lastSeenAt:
+          type: string
+          format: date-time
+          description: Updated at most once a minute.
+        isCurrent:
+          type: boolean
+    SessionList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Session'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
     MessageKind:
       type: string
       description: A `change` entry has `changes` and an empty body.
