@@ -74,6 +74,8 @@ export async function setAppState(page, appState) {
 export async function setOffline(page, isOffline) {
   const previewPattern = `${PREVIEW_URL}/**`;
   if (isOffline) {
+    // Chromium treats a fulfilled page as public, so it needs this permission to call loopback.
+    await page.context().grantPermissions(['local-network-access'], { origin: PREVIEW_URL });
     await page.route(previewPattern, async (route) =>
       route.fulfill({ response: await route.fetch() }),
     );

@@ -38,7 +38,11 @@ export const baseConfig = {
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+      // Software compositing takes less CPU time than an emulated GPU.
+      args: ['--disable-gpu'],
+    },
   },
   webServer: [
     {
