@@ -52,6 +52,7 @@ func newRootCommand(open servicesOpener) *cobra.Command {
 		c.newServeCommand(),
 		c.newMigrateCommand(),
 		c.newWorkspaceCommand(),
+		c.newMemberCommand(),
 		c.newGroupCommand(),
 		c.newMacroCommand(),
 		c.newCrashReportCommand(),

@@ -14,7 +14,7 @@ import (
 )
 
 // HTTP keeps enough idle connections for the benchmark's concurrency.
-var HTTP = &http.Client{Transport: &http.Transport{MaxIdleConnsPerHost: 64}, Timeout: 2 * time.Minute}
+var HTTP = &http.Client{Transport: &http.Transport{MaxIdleConnsPerHost: 64, ExpectContinueTimeout: time.Minute}, Timeout: 2 * time.Minute}
 
 // Client holds one user's credentials. The zero Token and WorkspaceID are not sent.
 type Client struct {

@@ -16,6 +16,7 @@ import (
 	"github.com/covedesk/covedesk/server/internal/customer"
 	"github.com/covedesk/covedesk/server/internal/email"
 	"github.com/covedesk/covedesk/server/internal/mailbox"
+	"github.com/covedesk/covedesk/server/internal/membership"
 	"github.com/covedesk/covedesk/server/internal/notification"
 	"github.com/covedesk/covedesk/server/internal/platform"
 	"github.com/covedesk/covedesk/server/internal/ticket"
@@ -35,6 +36,7 @@ type Services struct {
 	Mailboxes     *mailbox.Service
 	Chats         *chat.Service
 	Bookings      *booking.Service
+	Memberships   *membership.Service
 	CrashReports  *crashreport.Service
 }
 
@@ -72,6 +74,7 @@ func constructServices(ctx context.Context, dependencies *platform.Dependencies)
 	s.Mailboxes = mailbox.NewService(dependencies, s.Workspaces, s.Customers, s.Attachments, s.Emails, s.Tickets)
 	s.Chats = chat.NewService(dependencies, s.Workspaces, s.Customers, s.Tickets, s.Notifications)
 	s.Bookings = booking.NewService(dependencies, s.Auth, s.Workspaces, s.Customers, s.Emails)
+	s.Memberships = membership.NewService(dependencies.DB, s.Auth, s.Workspaces, s.Tickets, s.Chats)
 	s.CrashReports = crashreport.NewService(dependencies)
 	return s, nil
 }

@@ -1,0 +1,70 @@
+// Package membership invites and removes members, which spans accounts, workspaces, tickets and chats.
+package membership
+
+import (
+	"context"
+	"errors"
+
+	"github.com/google/uuid"
+
+	"github.com/covedesk/covedesk/server/api"
+	"github.com/covedesk/covedesk/server/internal/apperror"
+	"github.com/covedesk/covedesk/server/internal/auth"
+	"github.com/covedesk/covedesk/server/internal/chat"
+	"github.com/covedesk/covedesk/server/internal/database"
+	"github.com/covedesk/covedesk/server/internal/ticket"
+	"github.com/covedesk/covedesk/server/internal/workspace"
+)
+
+// Service changes who belongs to a workspace.
+type Service struct {
+	db         *database.DB
+	users      *auth.Service
+	workspaces *workspace.Service
+	tickets    *ticket.Service
+	chats      *chat.Service
+}
+
+// Invitation names the person to invite. DisplayName is used only for a new account.
+type Invitation struct {
+	Email       string
+	DisplayName string
+	Role        api.Role
+}
+
+// NewService returns a Service.
+func NewService(db *database.DB, users *auth.Service, workspaces *workspace.Service, tickets *ticket.Service, chats *chat.Service) *Service {
+	return &Service{db: db, users: users, workspaces: workspaces, tickets: tickets, chats: chats}
+}
+
+// InviteMember adds a member and emails them. Repeating it sends the email again and keeps the role.
+func (s *Service) InviteMember(ctx context.Context, target workspace.Workspace, invitation Invitation) error {
+	return s.db.RunInTransaction(ctx, func(ctx context.Context) error {
+		user, err := s.users.GetUserByEmail(ctx, invitation.Email)
+		if refusal, ok := errors.AsType[*apperror.Error](err); ok && refusal.Kind == apperror.KindNotFound {
+			user, err = s.users.CreateUser(ctx, auth.NewUser{
+				Email: invitation.Email, DisplayName: invitation.DisplayName, Locale: target.Locale, Timezone: target.Timezone,
+			})
+		}
+		if err != nil {
+			return err
+		}
+		if err := s.workspaces.AddMember(ctx, target.ID, user.ID, invitation.Role); err != nil {
+			return err
+		}
+		return s.users.SendInvitation(ctx, user.ID, target.Name)
+	})
+}
+
+// RemoveMember ends a member's access. Their unresolved tickets become unassigned and their chats return to the queue.
+func (s *Service) RemoveMember(ctx context.Context, workspaceID, userID uuid.UUID) error {
+	return s.db.RunInTransaction(ctx, func(ctx context.Context) error {
+		if err := s.chats.ReleaseMemberChats(ctx, workspaceID, userID); err != nil {
+			return err
+		}
+		if err := s.tickets.UnassignMemberTickets(ctx, workspaceID, userID); err != nil {
+			return err
+		}
+		return s.workspaces.DeleteMembership(ctx, workspaceID, userID)
+	})
+}
