@@ -7,7 +7,7 @@
   <div class="field">
     <label for="{{.Name}}">{{$.Translate (print "contact.labels." .Name)}}</label>
     {{if eq .Name "message"}}
-    <textarea rows="6" {{template "contactFieldAttributes" .}}>{{.Value}}</textarea>
+    <textarea rows="5" {{template "contactFieldAttributes" .}}>{{.Value}}</textarea>
     {{else if eq .Name "email"}}
     <input type="email" dir="ltr" autocomplete="email" value="{{.Value}}" {{template "contactFieldAttributes" .}} />
     {{else}}
