@@ -59,7 +59,7 @@ func (s *Service) OpenDownload(ctx context.Context, id uuid.UUID, token string) 
 
 // OpenContent opens a file without an access check. The caller closes the reader.
 func (s *Service) OpenContent(ctx context.Context, id uuid.UUID) (io.ReadCloser, error) {
-	reader, err := s.bucket.NewReader(ctx, buildStorageKey(id), nil)
+	reader, err := s.storage.NewReader(ctx, buildStorageKey(id), nil)
 	if err != nil {
 		return nil, fmt.Errorf("open content of attachment %s: %w", id, err)
 	}

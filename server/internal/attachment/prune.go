@@ -46,7 +46,7 @@ func (s *Service) getUnclaimedCutoff() time.Time {
 }
 
 func (s *Service) deleteContent(ctx context.Context, id uuid.UUID) error {
-	if err := s.bucket.Delete(ctx, buildStorageKey(id)); err != nil && gcerrors.Code(err) != gcerrors.NotFound {
+	if err := s.storage.Delete(ctx, buildStorageKey(id)); err != nil && gcerrors.Code(err) != gcerrors.NotFound {
 		return fmt.Errorf("delete content of attachment %s: %w", id, err)
 	}
 	return nil

@@ -8,15 +8,10 @@ import (
 	"io"
 
 	"github.com/google/uuid"
-	"gocloud.dev/blob"
 
 	"github.com/covedesk/covedesk/server/api"
-	"github.com/covedesk/covedesk/server/internal/apperror"
 	"github.com/covedesk/covedesk/server/internal/attachment/store"
 )
-
-// The smallest part that S3 accepts, which bounds the memory of one upload.
-const uploadPartBytes = 5 << 20
 
 // File is a file to store. UploaderID is nil for a customer's file.
 type File struct {
@@ -40,7 +35,7 @@ func (s *Service) SaveFile(ctx context.Context, file File) (api.Attachment, erro
 		return api.Attachment{}, err
 	}
 	id := uuid.New()
-	sizeBytes, err := s.writeContent(ctx, id, detectedType.mime, content)
+	sizeBytes, err := s.storage.writeContent(ctx, buildStorageKey(id), detectedType.mime, content)
 	if err != nil {
 		return api.Attachment{}, fmt.Errorf("write content of attachment %s: %w", id, err)
 	}
@@ -57,29 +52,4 @@ func (s *Service) SaveFile(ctx context.Context, file File) (api.Attachment, erro
 		return api.Attachment{}, errors.Join(fmt.Errorf("create attachment %s: %w", id, err), s.deleteContent(context.WithoutCancel(ctx), id))
 	}
 	return s.convertAttachment(row)
-}
-
-func (s *Service) writeContent(ctx context.Context, id uuid.UUID, mime string, content io.Reader) (int64, error) {
-	ctx, abortWrite := context.WithCancel(ctx)
-	defer abortWrite()
-	writer, err := s.bucket.NewWriter(ctx, buildStorageKey(id), &blob.WriterOptions{ContentType: mime, BufferSize: uploadPartBytes, MaxConcurrency: 1})
-	if err != nil {
-		return 0, err
-	}
-	sizeBytes, err := io.Copy(writer, io.LimitReader(content, MaximumSizeBytes+1))
-	if sizeBytes > MaximumSizeBytes {
-		err = apperror.New(apperror.KindTooLarge, CodeTooLarge, "file must be at most %d bytes", MaximumSizeBytes)
-	}
-	if err != nil {
-		// Closing after the cancellation discards the partial content.
-		abortWrite()
-		_ = writer.Close()
-		return 0, err
-	}
-	return sizeBytes, writer.Close()
-}
-
-// buildStorageKey spreads the files over 256 directories.
-func buildStorageKey(id uuid.UUID) string {
-	return id.String()[:2] + "/" + id.String()
 }

@@ -5,10 +5,6 @@ import (
 	"context"
 	"fmt"
 
-	"gocloud.dev/blob"
-	"gocloud.dev/blob/fileblob"
-	"gocloud.dev/blob/s3blob"
-
 	"github.com/covedesk/covedesk/server/internal/attachment/store"
 	"github.com/covedesk/covedesk/server/internal/platform"
 )
@@ -32,27 +28,14 @@ const (
 type Service struct {
 	*platform.Dependencies
 	queries *store.Queries
-	bucket  *blob.Bucket
+	storage *storage
 }
 
 // NewService opens STORAGE_URL and returns a Service.
 func NewService(ctx context.Context, dependencies *platform.Dependencies) (*Service, error) {
-	bucket, err := openBucket(ctx, dependencies.Config.StorageURL)
+	opened, err := openStorage(ctx, dependencies.Config.StorageURL)
 	if err != nil {
 		return nil, fmt.Errorf("STORAGE_URL must name a writable file:// directory or an s3:// bucket: %w", err)
 	}
-	return &Service{Dependencies: dependencies, queries: store.New(dependencies.DB), bucket: bucket}, nil
-}
-
-func openBucket(ctx context.Context, storageURL string) (*blob.Bucket, error) {
-	var openers blob.URLMux
-	openers.RegisterBucket(s3blob.Scheme, &s3blob.URLOpener{})
-	openers.RegisterBucket(fileblob.Scheme, &fileblob.URLOpener{Options: fileblob.Options{
-		CreateDir:   true,
-		DirFileMode: 0o700,
-		// A rename from the system's temporary directory fails when storage is another file system.
-		NoTempDir: true,
-		Metadata:  fileblob.MetadataDontWrite,
-	}})
-	return openers.OpenBucket(ctx, storageURL)
+	return &Service{Dependencies: dependencies, queries: store.New(dependencies.DB), storage: opened}, nil
 }

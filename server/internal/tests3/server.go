@@ -29,7 +29,7 @@ func Start() (*Server, error) {
 	}
 	server := httptest.NewServer(gofakes3.New(backend).Server())
 	return &Server{Server: server, backend: backend, Variables: map[string]string{
-		"STORAGE_URL":                 fmt.Sprintf("s3://%s?endpoint=%s&region=us-east-1&use_path_style=true&request_checksum_calculation=when_required", bucketName, server.URL),
+		"STORAGE_URL":                 fmt.Sprintf("s3://%s?prefix=covedesk/&endpoint=%s&region=us-east-1&use_path_style=true&request_checksum_calculation=when_required", bucketName, server.URL),
 		"AWS_ACCESS_KEY_ID":           rand.Text(),
 		"AWS_SECRET_ACCESS_KEY":       rand.Text(),
 		"AWS_CONFIG_FILE":             os.DevNull,
