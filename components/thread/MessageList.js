@@ -5,6 +5,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/tokens';
 import { useStyles } from '../../context/ThemeProvider';
 import moment from '../../utils/moment';
+import { loadNextPage } from '../../utils/pages';
 import ErrorNotice from '../ErrorNotice';
 import IconButton from '../IconButton';
 import DaySeparator from './DaySeparator';
@@ -59,15 +60,6 @@ export default function MessageList({
     onAtLatestChange?.(isNearLatest);
   }
 
-  async function loadOlderMessages() {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
-      if (query.isRefetching) {
-        await query.refetch({ cancelRefetch: false });
-      }
-      await query.fetchNextPage({ cancelRefetch: false });
-    }
-  }
-
   function renderItem({ item, index }) {
     const olderMessage = messages[index + 1];
     const startsDay =
@@ -93,7 +85,7 @@ export default function MessageList({
         renderItem={renderItem}
         ListHeaderComponent={footer}
         ListFooterComponent={renderThreadStart()}
-        onEndReached={loadOlderMessages}
+        onEndReached={() => loadNextPage(query)}
         onEndReachedThreshold={0.5}
         onScroll={trackScrollPosition}
         maintainVisibleContentPosition={SCROLL_ANCHOR}
