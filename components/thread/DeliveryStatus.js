@@ -33,5 +33,5 @@ export default function DeliveryStatus({ status, onRetry }) {
 
 const styles = StyleSheet.create({
   status: { flexDirection: 'row', alignItems: 'center', gap: 3 },
-  retryButton: { marginStart: SPACING.xs },
+  retryButton: { marginStart: SPACING.xs, marginVertical: -SPACING.cardGap },
 });
