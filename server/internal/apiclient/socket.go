@@ -7,7 +7,7 @@ import (
 	"net/http"
 	"time"
 
-	"github.com/zishang520/socket.io/clients/engine/v3/transports"
+	"github.com/zishang520/socket.io/clients/engine/v3"
 	"github.com/zishang520/socket.io/clients/socket/v3"
 	"github.com/zishang520/socket.io/v3/pkg/types"
 
@@ -38,7 +38,8 @@ func (c Client) ConnectSocket(ctx context.Context, listener EventListener) (*Soc
 // ConnectSocket connects to a namespace. If the server refuses, the error text ends in its error code.
 func ConnectSocket(ctx context.Context, baseURL, namespace string, auth map[string]any, header http.Header, listener EventListener) (*Socket, error) {
 	options := socket.DefaultOptions()
-	options.SetTransports(types.NewSet(transports.WebSocket))
+	transport := &pausedWebSocket{resumed: make(chan struct{})}
+	options.SetTransports(types.NewSet[engine.TransportCtor](transport))
 	options.SetAutoConnect(false)
 	options.SetReconnection(false)
 	options.SetAuth(auth)
@@ -54,6 +55,7 @@ func ConnectSocket(ctx context.Context, baseURL, namespace string, auth map[stri
 		listener(fmt.Sprint(arguments[0]), payload)
 	})
 	connection.Connect()
+	close(transport.resumed)
 
 	var err error
 	select {

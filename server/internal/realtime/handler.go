@@ -27,7 +27,19 @@ func (s *Server) handleHandshake(namespace socket.Namespace, accept func(ctx con
 			return
 		}
 		next(nil)
+		waitForRegistration(ctx, client)
 	})
+}
+
+// waitForRegistration holds back the connection's next packet. The library confirms a connection before
+// it registers the socket, and closes the transport if an event arrives between the two.
+func waitForRegistration(ctx context.Context, client *socket.Socket) {
+	registered := make(chan struct{})
+	client.Enqueue(func() { close(registered) })
+	select {
+	case <-registered:
+	case <-ctx.Done():
+	}
 }
 
 // handleEvent validates an event's payload against the OpenAPI schema named like Payload, calls
