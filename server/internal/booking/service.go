@@ -3,15 +3,17 @@ package booking
 
 import (
 	"github.com/covedesk/covedesk/server/internal/auth"
+	"github.com/covedesk/covedesk/server/internal/booking/store"
 	"github.com/covedesk/covedesk/server/internal/customer"
 	"github.com/covedesk/covedesk/server/internal/email"
 	"github.com/covedesk/covedesk/server/internal/platform"
 	"github.com/covedesk/covedesk/server/internal/workspace"
 )
 
-// Service implements the package's operations.
+// Service reads and changes the acting agent's own bookings.
 type Service struct {
 	*platform.Dependencies
+	queries    *store.Queries
 	users      *auth.Service
 	workspaces *workspace.Service
 	customers  *customer.Service
@@ -20,5 +22,5 @@ type Service struct {
 
 // NewService returns a Service.
 func NewService(dependencies *platform.Dependencies, users *auth.Service, workspaces *workspace.Service, customers *customer.Service, emails *email.Service) *Service {
-	return &Service{Dependencies: dependencies, users: users, workspaces: workspaces, customers: customers, emails: emails}
+	return &Service{Dependencies: dependencies, queries: store.New(dependencies.DB), users: users, workspaces: workspaces, customers: customers, emails: emails}
 }

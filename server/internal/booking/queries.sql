@@ -1,0 +1,30 @@
+-- name: LockAgentCalendar :exec
+SELECT pg_advisory_xact_lock(hashtextextended('bookings:' || sqlc.arg(agent_id)::uuid, 0));
+
+-- name: ListBookings :many
+SELECT * FROM booking_details
+WHERE workspace_id = @workspace_id AND agent_id = @agent_id AND starts_at >= @range_start AND starts_at < @range_end
+ORDER BY starts_at, id;
+
+-- name: GetBooking :one
+SELECT * FROM booking_details WHERE workspace_id = @workspace_id AND agent_id = @agent_id AND id = @id;
+
+-- name: GetBookingByIdempotencyKey :one
+SELECT * FROM booking_details WHERE workspace_id = @workspace_id AND agent_id = @agent_id AND idempotency_key = @idempotency_key;
+
+-- name: GetLatestMeetingURL :one
+SELECT meeting_url FROM bookings WHERE workspace_id = @workspace_id AND agent_id = @agent_id ORDER BY created_at DESC LIMIT 1;
+
+-- name: ListBusyIntervals :many
+SELECT starts_at, ends_at FROM bookings WHERE agent_id = @agent_id AND starts_at > @starts_after AND status <> 'cancelled';
+
+-- name: CreateBooking :one
+INSERT INTO bookings (workspace_id, agent_id, customer_id, starts_at, ends_at, meeting_url, organizer_address, idempotency_key, created_at)
+VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+RETURNING id;
+
+-- name: RescheduleBooking :exec
+UPDATE bookings SET status = 'rescheduled', starts_at = @starts_at, ends_at = @ends_at, sequence_number = sequence_number + 1 WHERE id = @id;
+
+-- name: CancelBooking :exec
+UPDATE bookings SET status = 'cancelled', cancel_reason = @cancel_reason, sequence_number = sequence_number + 1 WHERE id = @id;
