@@ -26,7 +26,7 @@ export function useSendMessage(ticketId, { seenMessageId, onSent, onUnseenMessag
   const settleDraft = useSettleDraft();
   const uploadDraftFile = useUploadDraftFile(draftKey);
   const refetchWithoutSocket = useRefetchWithoutSocket();
-  const unsettledKey = useDraftStore((state) => selectDraft(state, draftKey).idempotencyKey);
+  const currentDraft = useDraftStore((state) => selectDraft(state, draftKey));
 
   async function ensureUploaded(file, unavailableIds) {
     if (file.attachmentId && !unavailableIds.includes(file.attachmentId)) {
@@ -96,12 +96,18 @@ export function useSendMessage(ticketId, { seenMessageId, onSent, onUnseenMessag
   }
 
   // An event can confirm a message before its response arrives, or after that was lost.
-  const isConfirmed = mutation.variables?.idempotencyKey !== unsettledKey;
-  const isErrorCurrent = !isConfirmed || mutation.error?.code === 'idempotency_key_reused';
+  const isConfirmed = mutation.variables?.idempotencyKey !== currentDraft.idempotencyKey;
+
+  function isErrorCurrent({ code }) {
+    if (code === 'upload_failed') {
+      return currentDraft.files.some(({ attachmentId }) => !attachmentId);
+    }
+    return code === 'idempotency_key_reused' || !isConfirmed;
+  }
 
   return {
     sendDraft,
     isSending: mutation.isPending && !isConfirmed,
-    sendError: isErrorCurrent ? mutation.error : null,
+    sendError: mutation.isError && isErrorCurrent(mutation.error) ? mutation.error : null,
   };
 }

@@ -70,7 +70,7 @@ const createStyles = ({ colors, shadows }) =>
       alignItems: 'center',
       columnGap: SPACING.sm,
       maxWidth: '100%',
-      marginTop: 6,
+      marginTop: SPACING.xs,
       paddingHorizontal: 6,
     },
     outgoingDetails: { justifyContent: 'flex-end' },

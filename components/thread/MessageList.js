@@ -107,7 +107,7 @@ export default function MessageList({
 }
 
 const rowStyles = StyleSheet.create({
-  row: { gap: SPACING.cardGap, paddingTop: SPACING.cardGap },
+  row: { gap: SPACING.cardGap, paddingTop: SPACING.md },
 });
 
 const createStyles = ({ colors, shadows }) =>

@@ -113,6 +113,15 @@ describe('a failed upload', () => {
     expect(await screen.findByText(/a file didn’t upload/)).toBeOnTheScreen();
     expect(getSentBodies()).toEqual([]);
   });
+
+  test('is no longer reported once the file is removed', async () => {
+    await pressControl('Send reply');
+    await screen.findByText(/a file didn’t upload/);
+
+    await pressControl('Remove invoice.pdf');
+
+    expect(screen.queryByText(/a file didn’t upload/)).toBeNull();
+  });
 });
 
 test('uploads a file again if the server has deleted the upload of an old draft', async () => {

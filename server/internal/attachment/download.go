@@ -20,7 +20,10 @@ const (
 	EmailLinkLifetime   = 7 * 24 * time.Hour
 )
 
-const tokenAudience = "attachment"
+const (
+	tokenAudience   = "attachment"
+	contentEndpoint = "content"
+)
 
 // Download is an open file. The caller closes Content.
 type Download struct {
@@ -35,6 +38,15 @@ func (s *Service) CreateEmailLink(id uuid.UUID) (url string, expiresAt time.Time
 	expiresAt = s.Clock.Now().Add(EmailLinkLifetime)
 	url, err = s.signDownloadURL(id, expiresAt)
 	return url, expiresAt, err
+}
+
+// ResolveEmailLink returns the download URL for the token of an email link that has not expired.
+func (s *Service) ResolveEmailLink(token string) (string, error) {
+	id, err := s.Signer.Verify(tokenAudience, token)
+	if err != nil {
+		return "", apperror.New(apperror.KindNotFound, "not_found", "token of the email link is invalid or has expired")
+	}
+	return s.buildURL(id, contentEndpoint, token), nil
 }
 
 // OpenDownload opens the file of a signed URL.
@@ -68,5 +80,9 @@ func (s *Service) OpenContent(ctx context.Context, id uuid.UUID) (io.ReadCloser,
 
 func (s *Service) signDownloadURL(id uuid.UUID, expiresAt time.Time) (string, error) {
 	token, err := s.Signer.Sign(tokenAudience, id, expiresAt)
-	return fmt.Sprintf("%s/attachments/%s/content?token=%s", s.Config.PublicURL, id, token), err
+	return s.buildURL(id, contentEndpoint, token), err
+}
+
+func (s *Service) buildURL(id uuid.UUID, endpoint, token string) string {
+	return fmt.Sprintf("%s/attachments/%s/%s?token=%s", s.Config.PublicURL, id, endpoint, token)
 }
