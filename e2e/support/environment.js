@@ -11,9 +11,11 @@ export const PREVIEW_URL = `http://127.0.0.1:${previewPort}`;
 export const TIME_ZONE = 'America/New_York';
 
 const STARTUP_TIMEOUT_MS = 15 * 60_000;
+// The headless shell comes first because it takes the least CPU time.
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium() {
-  const command = 'command -v chromium || command -v chromium-browser || command -v google-chrome';
+  const command = CHROMIUM_NAMES.map((name) => `command -v ${name}`).join(' || ');
   try {
     return execFileSync('sh', ['-c', command], { encoding: 'utf8' }).trim();
   } catch {

@@ -4,10 +4,10 @@ import { useCrashRecovery } from '../../hooks/useCrashRecovery';
 import CrashScreen from './CrashScreen';
 
 export default function CrashBoundary({ children }) {
-  const { reportCrash, resetCache } = useCrashRecovery();
+  const { reportCrash, prepareRestart } = useCrashRecovery();
 
   return (
-    <ErrorBoundary FallbackComponent={CrashScreen} onError={reportCrash} onReset={resetCache}>
+    <ErrorBoundary FallbackComponent={CrashScreen} onError={reportCrash} onReset={prepareRestart}>
       {children}
     </ErrorBoundary>
   );

@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import Text from '../../components/Text';
+import { enableAppLock, useAppLockStore } from '../../store/appLockStore';
 import { fakeApi } from '../../test/fakeApi';
 import { renderWithProviders } from '../../test/render';
 import CrashBoundary from './CrashBoundary';
@@ -36,6 +37,15 @@ test('Restart renders the app again', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Restart Covedesk' }));
 
   expect(screen.getByText('Charged twice')).toBeVisible();
+});
+
+test('Restart does not bypass the app lock', async () => {
+  enableAppLock('user-1');
+  getSubject.mockReturnValue('Charged twice');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Restart Covedesk' }));
+
+  expect(useAppLockStore.getState().isLocked).toBe(true);
 });
 
 test('the report holds only the error type, frames, version and platform', () => {
