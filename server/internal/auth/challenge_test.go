@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jonboulle/clockwork"
 	"github.com/pquerna/otp/totp"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -49,11 +50,13 @@ func TestAcceptsRFC6238Vectors(t *testing.T) {
 		{2000000000, "69279037"},
 		{20000000000, "65353130"},
 	} {
-		// One call moves the clock by at most the 292 years of a time.Duration.
-		for f.Clock.Now().Unix() != vector.unixTime {
-			f.SetTime(time.Unix(vector.unixTime, 0))
-		}
-		assert.Equal(t, http.StatusOK, f.signInWithCode(vector.code[2:]).Status, "time %d", vector.unixTime)
+		instance := f.openInstance(clockwork.NewFakeClockAt(time.Unix(vector.unixTime, 0)), f.Logger)
+		challenge, err := instance.Auth.SignIn(t.Context(), api.SignInInput{Email: f.email, Password: testserver.Password}, "127.0.0.1")
+		require.NoError(t, err)
+
+		_, err = instance.Auth.AnswerChallenge(t.Context(), api.ChallengeAnswer{ChallengeToken: challenge.ChallengeToken, Code: vector.code[2:]})
+
+		assert.NoError(t, err, "time %d", vector.unixTime)
 	}
 }
 

@@ -6,10 +6,8 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"github.com/covedesk/covedesk/server/api"
-	"github.com/covedesk/covedesk/server/internal/services"
 	"github.com/covedesk/covedesk/server/internal/testserver"
 )
 
@@ -79,11 +77,9 @@ func TestRestartGainsNoCodeAttempts(t *testing.T) {
 	t.Parallel()
 	f := newTwoFactorFixture(t)
 	f.postWrongCodes(4)
-	restarted, err := services.Open(t.Context(), f.Config, f.Clock, f.Logger)
-	require.NoError(t, err)
-	defer restarted.Close()
+	restarted := f.openInstance(f.Clock, f.Logger)
 
-	_, err = restarted.Auth.AnswerChallenge(t.Context(), api.ChallengeAnswer{ChallengeToken: f.startChallenge(), Code: wrongCode})
+	_, err := restarted.Auth.AnswerChallenge(t.Context(), api.ChallengeAnswer{ChallengeToken: f.startChallenge(), Code: wrongCode})
 
 	assert.ErrorContains(t, err, "retry in 300 seconds")
 }

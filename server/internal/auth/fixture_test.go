@@ -2,6 +2,7 @@ package auth_test
 
 import (
 	"encoding/hex"
+	"log/slog"
 	"net/http"
 	"net/url"
 	"regexp"
@@ -11,11 +12,13 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jonboulle/clockwork"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"github.com/covedesk/covedesk/server/api"
 	"github.com/covedesk/covedesk/server/internal/config"
+	"github.com/covedesk/covedesk/server/internal/services"
 	"github.com/covedesk/covedesk/server/internal/testserver"
 )
 
@@ -56,6 +59,14 @@ func newTwoFactorFixture(t *testing.T) *fixture {
 	_, err := f.DB.Exec(t.Context(), "UPDATE users SET encrypted_totp_secret = $1", f.Cipher.Encrypt(totpSecret))
 	require.NoError(t, err)
 	return f
+}
+
+// openInstance returns services that share only the database and Redis with the fixture's server.
+func (f *fixture) openInstance(clock clockwork.Clock, logger *slog.Logger) *services.Services {
+	instance, err := services.Open(f.t.Context(), f.Config, clock, logger)
+	require.NoError(f.t, err)
+	f.t.Cleanup(instance.Close)
+	return instance
 }
 
 func trustLoopbackProxy(settings *config.Config) {

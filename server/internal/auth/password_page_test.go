@@ -14,7 +14,6 @@ import (
 	"github.com/covedesk/covedesk/server/api"
 	"github.com/covedesk/covedesk/server/internal/httpapi"
 	"github.com/covedesk/covedesk/server/internal/publicpages"
-	"github.com/covedesk/covedesk/server/internal/services"
 	"github.com/covedesk/covedesk/server/internal/testserver"
 )
 
@@ -164,9 +163,7 @@ func TestLinkTokenIsNotLogged(t *testing.T) {
 	f := newFixture(t)
 	token := f.requestResetToken()
 	var logOutput strings.Builder
-	loggingServices, err := services.Open(t.Context(), f.Config, f.Clock, slog.New(slog.NewTextHandler(&logOutput, nil)))
-	require.NoError(t, err)
-	defer loggingServices.Close()
+	loggingServices := f.openInstance(f.Clock, slog.New(slog.NewTextHandler(&logOutput, nil)))
 	router, err := httpapi.NewRouter(loggingServices)
 	require.NoError(t, err)
 	publicpages.RegisterRoutes(router, loggingServices)

@@ -76,6 +76,18 @@ func TestRevocationClosesSocketWithReason(t *testing.T) {
 	testserver.WaitForEvent[any](socket, "disconnect")
 }
 
+func TestRevocationDeletesPushToken(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	otherDevice := f.addDevice()
+	otherDevice.Post("/push/tokens", api.PushTokenInput{Token: "740f4707bebcf74f"})
+	require.Equal(t, 1, f.countRows("push_tokens"))
+
+	f.revokeDevice(otherDevice)
+
+	assert.Zero(t, f.countRows("push_tokens"))
+}
+
 func TestCannotRevokeAnotherUsersSession(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

@@ -15,7 +15,7 @@ var (
 	networkFailureLimit           = ratelimit.Limit{Name: "sign-in:network", Count: 100, Window: 15 * time.Minute}
 	sessionFailureLimit           = ratelimit.Limit{Name: "password:session", Count: 5, Window: 15 * time.Minute}
 	addressResetLimit             = ratelimit.Limit{Name: "reset:address", Count: 5, Window: time.Hour}
-	networkResetLimit             = ratelimit.Limit{Name: "reset:network", Count: 30, Window: time.Hour}
+	networkResetLimit             = ratelimit.Limit{Name: "reset:network", Count: 100, Window: time.Hour}
 )
 
 // throttleFailures calls check if key has an attempt left. The attempt is reserved first, so that
