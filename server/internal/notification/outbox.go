@@ -39,7 +39,7 @@ func (s *Service) DeliverPush(ctx context.Context, pushID uuid.UUID) error {
 	}
 	if outcome == api.PushOutcomeSentOverSocket {
 		// The row stays until the app's receipt, because a connection can be dead without being closed.
-		return s.queries.MarkPushSentOverSocket(ctx, pushID)
+		return nil
 	}
 	return s.CompletePush(ctx, pending.SessionID, pushID)
 }
@@ -102,5 +102,10 @@ func (s *Service) attemptPush(ctx context.Context, pending store.PendingPush) (a
 	}
 	// A missing receipt shows that the socket does not reach the app.
 	target.IsForeground = target.IsForeground && !pending.WasSentOverSocket
+	if target.IsForeground {
+		if err := s.queries.MarkPushSentOverSocket(ctx, pending.ID); err != nil {
+			return "", err
+		}
+	}
 	return s.sendPush(ctx, recipientPrefs, target, buildPush(pending.ID, source, recipientPrefs.locale))
 }

@@ -41,18 +41,6 @@ func (s *Service) MarkRead(ctx context.Context, actor identity.Actor, filter api
 	return s.countUnread(ctx, actor.WorkspaceID, actor.UserID)
 }
 
-// MarkTicketRead marks the actor's notifications about a ticket as read.
-func (s *Service) MarkTicketRead(ctx context.Context, actor identity.Actor, ticketID uuid.UUID) error {
-	_, err := s.MarkRead(ctx, actor, api.NotificationFilter{TicketID: &ticketID})
-	return err
-}
-
-// MarkChatRead marks the actor's notifications about a chat as read.
-func (s *Service) MarkChatRead(ctx context.Context, actor identity.Actor, chatID uuid.UUID) error {
-	_, err := s.MarkRead(ctx, actor, api.NotificationFilter{ChatID: &chatID})
-	return err
-}
-
 func (s *Service) countUnread(ctx context.Context, workspaceID, userID uuid.UUID) (api.UnreadNotificationCount, error) {
 	unreadCount, err := s.queries.CountUnread(ctx, store.CountUnreadParams{WorkspaceID: workspaceID, UserID: userID})
 	return api.UnreadNotificationCount{WorkspaceID: workspaceID, UnreadCount: unreadCount}, err
