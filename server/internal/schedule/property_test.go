@@ -86,7 +86,7 @@ func drawScheduleAndStart(t *rapid.T) (schedule.Weekly, time.Time) {
 	if _, offsetChange := anchor.ZoneBounds(); !offsetChange.IsZero() {
 		anchor = offsetChange
 	}
-	return weekly, anchor.UTC().Add(drawMinutes(t, "distance", -2*minutesPerDay, minutesPerDay))
+	return weekly, anchor.UTC().Truncate(time.Minute).Add(drawMinutes(t, "distance", -2*minutesPerDay, minutesPerDay))
 }
 
 func drawMinutes(t *rapid.T, label string, minimum, maximum int) time.Duration {
