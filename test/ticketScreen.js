@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { useFileCleanup } from '../hooks/useFileCleanup';
 import { useInboxEffects } from '../hooks/useInboxEffects';
 import { useThreadEffects } from '../hooks/useThreadEffects';
 import TicketScreen from '../screens/ticket/TicketScreen';
@@ -73,6 +74,7 @@ export function saveDraft(fields) {
 }
 
 function TicketScreenWithEffects(screenProps) {
+  useFileCleanup();
   useInboxEffects();
   useThreadEffects();
   return <TicketScreen {...screenProps} />;

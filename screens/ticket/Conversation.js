@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import QueryView from '../../components/QueryView';
 import ReconnectingNotice from '../../components/ReconnectingNotice';
@@ -31,6 +31,7 @@ export default function Conversation({ ticket, query, messages, onCustomerPress 
   const scrollToLatest = () => listRef.current?.scrollToLatest();
 
   function showUnseenMessages(latestMessageId) {
+    Keyboard.dismiss();
     scrollToLatest();
     markMessageSeen(latestMessageId);
   }
