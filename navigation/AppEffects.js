@@ -6,6 +6,7 @@ import { useAuthEffects } from '../hooks/useAuthEffects';
 import { useCalendarEffects } from '../hooks/useCalendarEffects';
 import { useChatEffects } from '../hooks/useChatEffects';
 import { useConnectivityMonitor } from '../hooks/useConnectivityMonitor';
+import { useFileCleanup } from '../hooks/useFileCleanup';
 import { useInboxEffects } from '../hooks/useInboxEffects';
 import { useApplyLanguage } from '../hooks/useLanguage';
 import { useNotificationEffects } from '../hooks/useNotificationEffects';
@@ -26,6 +27,7 @@ export default function AppEffects() {
   useConnectivityMonitor();
   useDeepLinks();
   useAuthEffects();
+  useFileCleanup();
 
   return userId && <SessionEffects key={userId} />;
 }
