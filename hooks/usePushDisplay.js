@@ -4,7 +4,6 @@ import { useEffect, useEffectEvent } from 'react';
 import { emitEvent } from '../api/socket';
 import { useServices } from '../context/ServicesProvider';
 import { requestScreen } from '../store/screenRequestStore';
-import { addSessionEndListener } from '../store/sessionStore';
 import { getNotificationRoute } from '../utils/notifications';
 import { useNotificationSummary } from './useNotificationSummary';
 import { useSocketEvent } from './useSocketEvent';
@@ -34,14 +33,4 @@ export function usePushDisplay(visibleThread) {
   useEffect(() => {
     push.setBadgeCount(unreadCount);
   }, [push, unreadCount, dataUpdatedAt]);
-
-  // The next user of the phone must not see this user's ticket text.
-  useEffect(
-    () =>
-      addSessionEndListener(() => {
-        push.dismissNotifications(() => true);
-        push.setBadgeCount(0);
-      }),
-    [push],
-  );
 }

@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import isEqual from 'lodash/isEqual';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '../context/ServicesProvider';
 import { useWorkspaceStore } from '../store/workspaceStore';
@@ -8,12 +8,12 @@ import { useNotificationKeys } from './useNotificationKeys';
 import { useNotificationSummary } from './useNotificationSummary';
 import { usePushPermission } from './usePushPermission';
 
-function useSaveRegistration() {
+function useRegistrationMutation() {
   const queryClient = useQueryClient();
   const { push } = useServices();
   const { summaryKey } = useNotificationKeys();
 
-  const { mutate } = useMutation({
+  return useMutation({
     scope: { id: 'push-registration' },
     mutationFn: (registration) =>
       registration
@@ -25,7 +25,6 @@ function useSaveRegistration() {
         (summary) => summary && { ...summary, pushRegistration },
       ),
   });
-  return mutate;
 }
 
 /**
@@ -37,12 +36,18 @@ export function usePushRegistration() {
   const { permission } = usePushPermission();
   const workspaceId = useWorkspaceStore((state) => state.workspaceId);
   const { data: summary, dataUpdatedAt } = useNotificationSummary();
-  const saveRegistration = useSaveRegistration();
+  const { mutate, isPending } = useRegistrationMutation();
   // A device without a token still gets pushes over the socket, so this query's error is ignored.
   const { data: token } = useQuery({
     queryKey: ['device', 'push-token'],
     queryFn: push.getToken,
     enabled: permission === 'granted',
+  });
+
+  const saveRegistration = useEffectEvent((registration) => {
+    if (!isPending) {
+      mutate(registration);
+    }
   });
 
   useEffect(() => {
@@ -55,5 +60,5 @@ export function usePushRegistration() {
     } else if (permission === 'denied' && summary.pushRegistration) {
       saveRegistration(null);
     }
-  }, [summary, dataUpdatedAt, permission, token, workspaceId, saveRegistration]);
+  }, [summary, dataUpdatedAt, permission, token, workspaceId]);
 }

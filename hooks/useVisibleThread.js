@@ -1,9 +1,7 @@
-import { useMemo, useState, useSyncExternalStore } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 
 import { navigationRef } from '../navigation/navigationRef';
-import { useAppLockStore } from '../store/appLockStore';
-import { useAppStateChange } from './useAppStateChange';
-import { useCurrentUserId } from './useCurrentUser';
+import { useIsAppVisible } from './useIsAppVisible';
 
 function subscribeToNavigation(listener) {
   return navigationRef.addListener('state', listener);
@@ -20,16 +18,12 @@ function useFocusedRouteParam(routeName, paramName) {
 export function useVisibleThread() {
   const ticketId = useFocusedRouteParam('Ticket', 'ticketId');
   const chatId = useFocusedRouteParam('Chat', 'chatId');
-  const userId = useCurrentUserId();
-  const isLocked = useAppLockStore((state) => state.enabledUserId === userId && state.isLocked);
-  const [isInBackground, setIsInBackground] = useState(false);
-
-  useAppStateChange((appState) => setIsInBackground(appState === 'background'));
+  const isAppVisible = useIsAppVisible();
 
   return useMemo(() => {
-    if (isLocked || isInBackground || !(ticketId || chatId)) {
+    if (!isAppVisible || !(ticketId || chatId)) {
       return null;
     }
     return ticketId ? { ticketId } : { chatId };
-  }, [ticketId, chatId, isLocked, isInBackground]);
+  }, [ticketId, chatId, isAppVisible]);
 }

@@ -8,7 +8,6 @@ const HOUR_MS = 3_600_000;
 const QUIET_HOURS = {
   quietStart: '22:00',
   quietEnd: '07:00',
-  quietTz: TIME_ZONE,
   quietWeekdays: ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday'],
   newChat: false,
 };
@@ -25,7 +24,10 @@ function createScene(name, { changes = QUIET_HOURS, show, ...scene } = {}) {
   return {
     name,
     isIsolated: true,
-    prepare: ({ api }) => api.patch(PREFS_PATH, changes),
+    async prepare({ api }) {
+      await api.patch('/me', { timezone: TIME_ZONE });
+      await api.patch(PREFS_PATH, changes);
+    },
     async show(context) {
       await openScreen(context.page, 'NotificationSettings');
       await show?.(context);
@@ -50,7 +52,6 @@ export default [
     show: (context) => clickButton(context, 'notifications:pause.title'),
   }),
   createScene('timezones', {
-    changes: {},
     show: (context) => clickButton(context, 'notifications:timeZone.title'),
   }),
   createScene('timezones-no-results', {

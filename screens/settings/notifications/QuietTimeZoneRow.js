@@ -16,7 +16,7 @@ export default function QuietTimeZoneRow({ prefs, onChange, isDisabled }) {
     <>
       <Row
         title={t('timeZone.title')}
-        titleWeight="semibold"
+        subtitle={prefs.isQuietTzPinned ? t('timeZone.pinned') : t('timeZone.automatic')}
         value={label}
         isDisabled={isDisabled}
         onPress={() => setIsChoosing(true)}
