@@ -9,6 +9,7 @@ import { useConnectivityMonitor } from '../hooks/useConnectivityMonitor';
 import { useFileCleanup } from '../hooks/useFileCleanup';
 import { useInboxEffects } from '../hooks/useInboxEffects';
 import { useApplyLanguage } from '../hooks/useLanguage';
+import { useNotificationCleanup } from '../hooks/useNotificationCleanup';
 import { useNotificationEffects } from '../hooks/useNotificationEffects';
 import { useProfileSync } from '../hooks/useProfileSync';
 import { useSocketConnection } from '../hooks/useSocketConnection';
@@ -28,6 +29,7 @@ export default function AppEffects() {
   useDeepLinks();
   useAuthEffects();
   useFileCleanup();
+  useNotificationCleanup();
 
   return userId && <SessionEffects key={userId} />;
 }

@@ -27,6 +27,14 @@ queryClient.setDefaultOptions(
   }),
 );
 
+// A FlatList renders its next batch of rows from its own timer, which a test cannot wrap in act.
+const logError = console.error;
+console.error = (message, ...values) => {
+  if (!(String(message).includes('not wrapped in act') && values[0] === 'VirtualizedList')) {
+    logError(message, ...values);
+  }
+};
+
 beforeEach(async () => {
   fakeApi.reset();
   fakeSocket.reset();
