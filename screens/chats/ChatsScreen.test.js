@@ -22,6 +22,9 @@ function pressButton(name) {
   fireEvent.press(screen.getByRole('button', { name }));
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 test('shows how much of the cap is in use', async () => {
   await renderChats([createChat(), createQueuedChat({ id: 'chat-2' })]);
 

@@ -16,10 +16,10 @@ function receiveUpdate(visitors, isTruncated = false) {
   return fakeSocket.receive('visitor:update', { visitors, visitorCount: 1, isTruncated });
 }
 
+beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test('keeps the time on site running', async () => {
-  jest.useFakeTimers();
   await renderVisitor({ arrivedAt: new Date(Date.now() - 58_000).toISOString() });
 
   await act(async () => jest.advanceTimersByTime(5000));
@@ -48,7 +48,6 @@ test('applies an arrival and a departure from one batch', async () => {
 });
 
 test('refetches once for a burst of truncated batches', async () => {
-  jest.useFakeTimers();
   await renderVisitor();
 
   for (let batchCount = 0; batchCount < 5; batchCount++) {
