@@ -56,13 +56,12 @@ SELECT DISTINCT workspace_id FROM chats WHERE status <> 'ended';
 SELECT * FROM chats WHERE workspace_id = @workspace_id AND status = 'active' AND open_due_at <= sqlc.arg(now)::timestamptz
 FOR NO KEY UPDATE;
 
--- name: LockAbandonedChats :many
+-- name: ListAbandonedChats :many
 -- Omits the chats that stay queued as "Visitor left".
 SELECT sqlc.embed(chats), sqlc.embed(visitors) FROM chats JOIN visitors ON visitors.id = chats.visitor_id
-WHERE chats.workspace_id = @workspace_id AND chats.status <> 'ended' AND visitors.left_at IS NOT NULL
+WHERE chats.status <> 'ended' AND visitors.left_at IS NOT NULL
   AND (chats.status = 'active' OR chats.is_answered OR visitors.email <> '')
-ORDER BY chats.queue_order
-FOR NO KEY UPDATE OF chats;
+ORDER BY chats.queue_order;
 
 -- name: ClaimUnreadChats :many
 -- Claims a chat once for each run of unread messages.
