@@ -1,1 +1,6 @@
-export function useCalendarEffects() {}
+import { useApplyBooking } from './useApplyBooking';
+import { useSocketEvent } from './useSocketEvent';
+
+export function useCalendarEffects() {
+  useSocketEvent('booking:updated', useApplyBooking());
+}

@@ -1,1 +1,3 @@
-export const calendarRoutes = [];
+import BookMeetingScreen from './BookMeetingScreen';
+
+export const calendarRoutes = [{ name: 'BookMeeting', component: BookMeetingScreen }];
