@@ -48,6 +48,7 @@ func RegisterRoutes(router *gin.Engine, domainServices *services.Services) {
 	})
 	p.registerContactRoutes(pageRoutes)
 	p.registerPasswordRoutes(pageRoutes)
+	p.registerAttachmentRoutes(pageRoutes)
 	p.registerWidgetRoutes(router)
 }
 
