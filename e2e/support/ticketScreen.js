@@ -45,9 +45,10 @@ export const test = baseTest.extend({
     await provide(ticket);
   },
 
-  /** Resolves with the thread of `ticket` as the server has it, newest first. */
+  /** Resolves with the messages of `ticket` on the server, newest first, without property changes. */
   listMessages: ({ workspace, ticket }, provide) =>
-    provide(
-      async () => (await createApi(workspace.agent).get(`/tickets/${ticket.id}/messages`)).items,
-    ),
+    provide(async () => {
+      const { items } = await createApi(workspace.agent).get(`/tickets/${ticket.id}/messages`);
+      return items.filter(({ kind }) => kind === 'message');
+    }),
 });

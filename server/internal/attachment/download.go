@@ -23,6 +23,7 @@ const (
 const (
 	tokenAudience   = "attachment"
 	contentEndpoint = "content"
+	linkEndpoint    = "link"
 )
 
 // Download is an open file. The caller closes Content.
@@ -36,7 +37,7 @@ type Download struct {
 // CreateEmailLink returns a download URL for a file that is too large to send in an email.
 func (s *Service) CreateEmailLink(id uuid.UUID) (url string, expiresAt time.Time, err error) {
 	expiresAt = s.Clock.Now().Add(EmailLinkLifetime)
-	url, err = s.signDownloadURL(id, expiresAt)
+	url, err = s.signURL(id, linkEndpoint, expiresAt)
 	return url, expiresAt, err
 }
 
@@ -78,9 +79,9 @@ func (s *Service) OpenContent(ctx context.Context, id uuid.UUID) (io.ReadCloser,
 	return reader, nil
 }
 
-func (s *Service) signDownloadURL(id uuid.UUID, expiresAt time.Time) (string, error) {
+func (s *Service) signURL(id uuid.UUID, endpoint string, expiresAt time.Time) (string, error) {
 	token, err := s.Signer.Sign(tokenAudience, id, expiresAt)
-	return s.buildURL(id, contentEndpoint, token), err
+	return s.buildURL(id, endpoint, token), err
 }
 
 func (s *Service) buildURL(id uuid.UUID, endpoint, token string) string {

@@ -89,14 +89,24 @@ func TestOtherWorkspaceGetsNoURL(t *testing.T) {
 	response.RequireError(http.StatusNotFound, "not_found")
 }
 
-func TestEmailLinkWorksUntilItsExpiry(t *testing.T) {
-	t.Parallel()
-	f := newFixture(t)
+func (f fixture) followEmailLink(offsetFromExpiry time.Duration) testserver.Response {
+	f.t.Helper()
 	url, expiresAt, err := f.Attachments.CreateEmailLink(f.uploadFile("invoice.pdf", pdfContent).ID)
-	require.NoError(t, err)
+	require.NoError(f.t, err)
+	f.SetTime(expiresAt.Add(offsetFromExpiry))
+	return f.downloadFile(url)
+}
 
-	f.SetTime(expiresAt.Add(-time.Second))
-	f.downloadFile(url).RequireStatus(http.StatusOK)
-	f.SetTime(expiresAt.Add(time.Second))
-	f.downloadFile(url).RequireStatus(http.StatusForbidden)
+func TestEmailLinkServesFileUntilItsExpiry(t *testing.T) {
+	t.Parallel()
+	response := newFixture(t).followEmailLink(-time.Second).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, pdfContent, response.Body)
+}
+
+func TestExpiredEmailLinkShowsPage(t *testing.T) {
+	t.Parallel()
+	response := newFixture(t).followEmailLink(time.Second).RequireStatus(http.StatusNotFound)
+
+	assert.Contains(t, string(response.Body), "for a new link")
 }

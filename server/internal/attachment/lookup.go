@@ -59,6 +59,6 @@ func (s *Service) buildIndex(rows []store.Attachment) (Index, error) {
 }
 
 func (s *Service) convertAttachment(row store.Attachment) (api.Attachment, error) {
-	url, err := s.signDownloadURL(row.ID, s.Clock.Now().Add(DownloadURLLifetime))
+	url, err := s.signURL(row.ID, contentEndpoint, s.Clock.Now().Add(DownloadURLLifetime))
 	return api.Attachment{ID: row.ID, URL: url, Mime: row.Mime, SizeBytes: row.SizeBytes, Name: row.Name}, err
 }
