@@ -5,19 +5,17 @@ import (
 	"context"
 	"encoding/json"
 	"log/slog"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/redis/go-redis/v9"
 
 	"github.com/covedesk/covedesk/server/api"
 	"github.com/covedesk/covedesk/server/internal/database"
+	"github.com/covedesk/covedesk/server/internal/rediswriter"
 )
 
 // SessionEnded is the last event that a socket receives: the server closes the socket after it.
 const SessionEnded = "session:ended"
-
-const publishTimeout = 250 * time.Millisecond
 
 // Event is one message to the sockets in a room.
 type Event struct {
@@ -31,6 +29,7 @@ type Event struct {
 // Delivery is best effort: clients refetch over REST after a reconnect.
 type Bus struct {
 	redis      *redis.Client
+	writer     *rediswriter.Writer
 	channel    string
 	instanceID uuid.UUID
 	logger     *slog.Logger
@@ -38,8 +37,8 @@ type Bus struct {
 }
 
 // NewBus returns a Bus that uses the Redis channel.
-func NewBus(client *redis.Client, channel string, logger *slog.Logger) *Bus {
-	return &Bus{redis: client, channel: channel, instanceID: uuid.New(), logger: logger, handler: func(Event) {}}
+func NewBus(client *redis.Client, writer *rediswriter.Writer, channel string, logger *slog.Logger) *Bus {
+	return &Bus{redis: client, writer: writer, channel: channel, instanceID: uuid.New(), logger: logger, handler: func(Event) {}}
 }
 
 // SetHandler sets the function that receives every event. Call it before the bus is used.
@@ -49,9 +48,9 @@ func (b *Bus) SetHandler(handler func(Event)) {
 
 // Publish sends an event once the transaction of ctx commits.
 func (b *Bus) Publish(ctx context.Context, room Room, name string, payload any) {
-	database.RunAfterCommit(ctx, func(ctx context.Context) {
-		if err := b.sendEvent(ctx, room, name, payload); err != nil {
-			b.logger.WarnContext(ctx, "publish event", "event", name, "error", err)
+	database.RunAfterCommit(ctx, func(context.Context) {
+		if err := b.sendEvent(room, name, payload); err != nil {
+			b.logger.Error("encode event", "event", name, "error", err)
 		}
 	})
 }
@@ -61,7 +60,7 @@ func (b *Bus) Disconnect(ctx context.Context, room Room, code string) {
 	b.Publish(ctx, room, SessionEnded, api.SessionEnd{Code: code})
 }
 
-func (b *Bus) sendEvent(ctx context.Context, room Room, name string, payload any) error {
+func (b *Bus) sendEvent(room Room, name string, payload any) error {
 	encodedPayload, err := json.Marshal(payload)
 	if err != nil {
 		return err
@@ -72,9 +71,8 @@ func (b *Bus) sendEvent(ctx context.Context, room Room, name string, payload any
 	if err != nil {
 		return err
 	}
-	ctx, cancel := context.WithTimeout(ctx, publishTimeout)
-	defer cancel()
-	return b.redis.Publish(ctx, b.channel, encodedEvent).Err()
+	b.writer.SubmitWrite(name, func(ctx context.Context) error { return b.redis.Publish(ctx, b.channel, encodedEvent).Err() })
+	return nil
 }
 
 // Run passes other instances' events to the handler until ctx ends. It resubscribes after a Redis restart.

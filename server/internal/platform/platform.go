@@ -16,6 +16,7 @@ import (
 	"github.com/covedesk/covedesk/server/internal/encryption"
 	"github.com/covedesk/covedesk/server/internal/event"
 	"github.com/covedesk/covedesk/server/internal/ratelimit"
+	"github.com/covedesk/covedesk/server/internal/rediswriter"
 	"github.com/covedesk/covedesk/server/internal/signing"
 	"github.com/covedesk/covedesk/server/internal/task"
 )
@@ -39,6 +40,7 @@ type Dependencies struct {
 	Redis   *redis.Client
 	// RedisPrefix starts every Redis key. It holds the database name, so installations can share a Redis.
 	RedisPrefix string
+	redisWriter *rediswriter.Writer
 }
 
 // Open connects to PostgreSQL. It does not require Redis to be up; see PingRedis.
@@ -51,7 +53,7 @@ func Open(ctx context.Context, settings config.Config, clock clockwork.Clock, lo
 	if err != nil {
 		return nil, errors.New("REDIS_URL must be a redis:// or rediss:// URL")
 	}
-	// While Redis is down, a request must not wait for reconnection attempts.
+	// While Redis is down, a write fails at once instead of filling the writer's buffer.
 	redisOptions.ContextTimeoutEnabled = true
 	redisOptions.MaxRetries = 1
 	redisOptions.DialerRetries = 1
@@ -62,18 +64,20 @@ func Open(ctx context.Context, settings config.Config, clock clockwork.Clock, lo
 	}
 	redisClient := redis.NewClient(redisOptions)
 	redisPrefix := "covedesk:" + db.Name() + ":"
+	redisWriter := rediswriter.Start(logger)
 	return &Dependencies{
 		Config:      settings,
 		Clock:       clock,
 		Logger:      logger,
 		DB:          db,
-		Events:      event.NewBus(redisClient, redisPrefix+"events", logger),
-		Tasks:       task.NewQueue(redisClient, redisPrefix+"tasks", logger),
+		Events:      event.NewBus(redisClient, redisWriter, redisPrefix+"events", logger),
+		Tasks:       task.NewQueue(redisClient, redisWriter, redisPrefix+"tasks"),
 		Limiter:     ratelimit.NewLimiter(db, clock),
 		Signer:      signing.NewSigner(settings.SigningKey, clock),
 		Cipher:      cipher,
 		Redis:       redisClient,
 		RedisPrefix: redisPrefix,
+		redisWriter: redisWriter,
 	}, nil
 }
 
@@ -87,6 +91,7 @@ func (d *Dependencies) PingRedis(ctx context.Context) error {
 
 // Close releases the connections.
 func (d *Dependencies) Close() {
+	d.redisWriter.Close()
 	_ = d.Redis.Close()
 	d.DB.Close()
 }

@@ -4,7 +4,6 @@ package task
 
 import (
 	"context"
-	"log/slog"
 	"time"
 
 	"github.com/google/uuid"
@@ -12,33 +11,29 @@ import (
 	"github.com/redis/go-redis/v9"
 
 	"github.com/covedesk/covedesk/server/internal/database"
+	"github.com/covedesk/covedesk/server/internal/rediswriter"
 )
 
-const (
-	enqueueTimeout = 250 * time.Millisecond
-	taskTimeout    = 5 * time.Minute
-)
+const taskTimeout = 5 * time.Minute
 
 // Queue is an asynq queue.
 type Queue struct {
 	Name   string
 	client *asynq.Client
-	logger *slog.Logger
+	writer *rediswriter.Writer
 }
 
 // NewQueue returns the queue with the given name.
-func NewQueue(client *redis.Client, name string, logger *slog.Logger) *Queue {
-	return &Queue{Name: name, client: asynq.NewClientFromRedisClient(client), logger: logger}
+func NewQueue(client *redis.Client, writer *rediswriter.Writer, name string) *Queue {
+	return &Queue{Name: name, client: asynq.NewClientFromRedisClient(client), writer: writer}
 }
 
 // Enqueue schedules taskType for rowID once the transaction of ctx commits. The row holds the retry state.
 func (q *Queue) Enqueue(ctx context.Context, taskType string, rowID uuid.UUID) {
-	database.RunAfterCommit(ctx, func(ctx context.Context) {
-		ctx, cancel := context.WithTimeout(ctx, enqueueTimeout)
-		defer cancel()
-		_, err := q.client.EnqueueContext(ctx, asynq.NewTask(taskType, rowID[:]), asynq.Queue(q.Name), asynq.MaxRetry(0), asynq.Timeout(taskTimeout))
-		if err != nil {
-			q.logger.WarnContext(ctx, "enqueue task", "task", taskType, "rowId", rowID, "error", err)
-		}
+	database.RunAfterCommit(ctx, func(context.Context) {
+		q.writer.SubmitWrite(taskType, func(ctx context.Context) error {
+			_, err := q.client.EnqueueContext(ctx, asynq.NewTask(taskType, rowID[:]), asynq.Queue(q.Name), asynq.MaxRetry(0), asynq.Timeout(taskTimeout))
+			return err
+		})
 	})
 }
