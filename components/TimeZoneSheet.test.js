@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { freezeDate } from '../test/notificationFixtures';
+import { installFakeClock } from '../test/notificationFixtures';
 import { renderWithProviders } from '../test/render';
 import TimeZoneSheet from './TimeZoneSheet';
 
-freezeDate();
+installFakeClock();
 
 function searchTimeZones(searchText, value = 'Europe/Berlin') {
   renderWithProviders(<TimeZoneSheet isOpen value={value} />);

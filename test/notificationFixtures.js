@@ -38,13 +38,10 @@ export const NOTIFICATION = {
   createdAt: '2027-01-12T09:39:00Z',
 };
 
-/** Makes `Date.now` return NOW in each test of the calling file. Timers stay real. */
-export function freezeDate() {
-  let dateSpy;
-  beforeEach(() => {
-    dateSpy = jest.spyOn(Date, 'now').mockReturnValue(NOW);
-  });
-  afterEach(() => dateSpy.mockRestore());
+/** Runs each test of the calling file with fake timers that start at NOW. */
+export function installFakeClock() {
+  beforeEach(() => jest.useFakeTimers({ now: NOW }));
+  afterEach(() => jest.useRealTimers());
 }
 
 /** Serves preferences that keep each saved change. */

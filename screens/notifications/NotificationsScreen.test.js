@@ -3,7 +3,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { WORKSPACE_ID } from '../../test/account';
 import { createErrorResponse, fakeApi } from '../../test/fakeApi';
 import {
-  freezeDate,
+  installFakeClock,
   NOTIFICATION,
   servePrefs,
   serveSummary,
@@ -11,7 +11,7 @@ import {
 import { getCurrentRoute, renderScreen } from '../../test/render';
 import NotificationsScreen from './NotificationsScreen';
 
-freezeDate();
+installFakeClock();
 
 beforeEach(() => {
   servePrefs();

@@ -1,8 +1,10 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { createServicesWithPush } from '../../test/notificationFixtures';
+import { createServicesWithPush, installFakeClock } from '../../test/notificationFixtures';
 import { renderScreen } from '../../test/render';
 import InboxScreen from '../inbox/InboxScreen';
+
+installFakeClock();
 
 test.each([
   ['Allow notifications', 'granted'],

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse, fakeApi } from '../../../test/fakeApi';
-import { freezeDate, NOW, servePrefs } from '../../../test/notificationFixtures';
+import { installFakeClock, servePrefs } from '../../../test/notificationFixtures';
 import {
   expectSavedChanges,
   pressControl,
@@ -10,6 +10,8 @@ import {
 import { setOffline } from '../../../test/render';
 
 const getReplySwitch = () => screen.getByRole('switch', { name: 'A customer replies' });
+
+installFakeClock();
 
 describe('event toggles', () => {
   test.each([
@@ -80,9 +82,6 @@ describe('permission', () => {
 describe('pause', () => {
   const pausedPrefs = { pausedUntil: '2027-01-12T10:11:00Z' };
 
-  beforeEach(() => jest.useFakeTimers({ now: NOW }));
-  afterEach(() => jest.useRealTimers());
-
   test.each([
     ['For 30 minutes', 'thirty_minutes'],
     ['For 1 hour', 'one_hour'],
@@ -117,8 +116,6 @@ describe('pause', () => {
 });
 
 describe('"Send a test"', () => {
-  freezeDate();
-
   test.each([
     ['sent_over_socket', 'Test sent to this phone.'],
     ['quiet_hours', 'Quiet hours silenced the test. Alerts resume at 7:00 AM tomorrow.'],

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import i18n from '../../../i18n';
 import { createErrorResponse, fakeApi } from '../../../test/fakeApi';
-import { freezeDate } from '../../../test/notificationFixtures';
+import { installFakeClock } from '../../../test/notificationFixtures';
 import {
   expectSavedChanges,
   listSavedChanges,
@@ -11,7 +11,7 @@ import {
   renderNotificationSettings,
 } from '../../../test/notificationSettings';
 
-freezeDate();
+installFakeClock();
 
 async function pickTime(fieldName, clockTime) {
   await pressControl('button', fieldName);
