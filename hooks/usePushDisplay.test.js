@@ -3,7 +3,7 @@ import { act, waitFor } from '@testing-library/react-native';
 import { unlockApp, useAppLockStore } from '../store/appLockStore';
 import { useWorkspaceStore } from '../store/workspaceStore';
 import { MEMBERSHIP, USER, WORKSPACE_ID } from '../test/account';
-import { createServicesWithPush } from '../test/notificationFixtures';
+import { createServicesWithPush, installFakeClock } from '../test/notificationFixtures';
 import { getCurrentRoute } from '../test/render';
 import { renderApp } from '../test/renderApp';
 
@@ -12,6 +12,8 @@ const TICKET_ROUTE = { name: 'Ticket', params: { ticketId: 'ticket-1' } };
 
 const tapNotification = ({ push }, data) => act(async () => push.tapNotification(data));
 const waitForRoute = (route) => waitFor(() => expect(getCurrentRoute()).toEqual(route));
+
+installFakeClock();
 
 test.each([
   [TICKET_ROUTE, TICKET_DATA],

@@ -4,24 +4,17 @@ import { useTranslation } from 'react-i18next';
 import FieldError from '../../../components/FieldError';
 import OptionPills from '../../../components/OptionPills';
 import Text from '../../../components/Text';
-import { WEEKDAY_NAMES } from '../../../constants/notifications';
-import { useFormatters } from '../../../hooks/useFormatters';
+import { useWeekdays } from '../../../hooks/useWeekdays';
 import { crossesMidnight } from '../../../utils/quietHours';
-
-const DAYS_PER_WEEK = WEEKDAY_NAMES.length;
 
 export default function QuietWeekdaysField({ prefs, onChange, isDisabled }) {
   const { t } = useTranslation('notifications');
-  const { firstWeekday, formatWeekday } = useFormatters();
   const [isSelectionEmpty, setIsSelectionEmpty] = useState(false);
-  const options = WEEKDAY_NAMES.map((_name, position) => {
-    const weekdayIndex = (firstWeekday + position) % DAYS_PER_WEEK;
-    return {
-      value: WEEKDAY_NAMES[weekdayIndex],
-      label: formatWeekday(weekdayIndex, 'narrow'),
-      accessibilityLabel: formatWeekday(weekdayIndex),
-    };
-  });
+  const options = useWeekdays().map(({ weekday, title, narrowTitle }) => ({
+    value: weekday,
+    label: narrowTitle,
+    accessibilityLabel: title,
+  }));
 
   function setWeekdays(quietWeekdays) {
     setIsSelectionEmpty(quietWeekdays.length === 0);
@@ -35,14 +28,14 @@ export default function QuietWeekdaysField({ prefs, onChange, isDisabled }) {
       <OptionPills
         label={t('quietHours.days')}
         isLabelHidden
-        columnCount={DAYS_PER_WEEK}
+        columnCount={options.length}
         options={options}
         value={prefs.quietWeekdays}
         isDisabled={isDisabled}
         onChange={setWeekdays}
       />
       {isSelectionEmpty && <FieldError message={t('quietHours.dayRequired')} />}
-      {crossesMidnight(prefs) && prefs.quietWeekdays.length < DAYS_PER_WEEK && (
+      {crossesMidnight(prefs) && prefs.quietWeekdays.length < options.length && (
         <Text variant="secondary" color="secondaryText">
           {t('quietHours.overnightHint')}
         </Text>
