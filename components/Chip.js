@@ -57,7 +57,7 @@ const createStyles = ({ colors }) =>
       gap: SPACING.xs,
       maxWidth: '100%',
       minHeight: 24,
-      paddingHorizontal: SPACING.sm,
+      paddingHorizontal: 7,
       borderRadius: RADIUS.chip,
     },
     outlined: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },

@@ -21,6 +21,7 @@ export default function Notice({
   message,
   action,
   isInline = false,
+  isLive = true,
   style,
 }) {
   const { tones } = useTheme();
@@ -38,7 +39,7 @@ export default function Notice({
       <View
         accessible
         role={role}
-        aria-live="polite"
+        aria-live={isLive ? 'polite' : 'off'}
         style={[styles.content, isInline && styles.inlineContent]}
       >
         <Icon name={icon ?? defaultIcon} size={19} tone={tone} />

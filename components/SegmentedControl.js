@@ -58,7 +58,14 @@ export default function SegmentedControl({
                 isSelected && { backgroundColor: colors[colorKeys.selection] },
               ]}
             >
-              <Text weight="semibold" color={textColor} numberOfLines={1} style={styles.label}>
+              <Text
+                weight="semibold"
+                color={textColor}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                minimumFontScale={0.8}
+                style={styles.label}
+              >
                 {option.label}
               </Text>
               {option.count > 0 && (

@@ -29,5 +29,5 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingVertical: SPACING.md },
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.cardGap },
   lines: { flex: 1, gap: SPACING.sm },
-  chips: { flexDirection: 'row', gap: 5 },
+  chips: { flexDirection: 'row', gap: 4 },
 });

@@ -14,7 +14,7 @@ import SkeletonCard from './SkeletonCard';
 const PULSE_DURATION_MS = 800;
 
 /** Repeats the placeholder in `children` `count` times, as one "Loading" element for screen readers. */
-export default function SkeletonList({ count = 6, style, children = <SkeletonCard /> }) {
+export default function SkeletonList({ count = 8, style, children = <SkeletonCard /> }) {
   const { t } = useTranslation('common');
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));

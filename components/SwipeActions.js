@@ -1,89 +1,76 @@
-import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 
 import { RADIUS, SPACING } from '../constants/tokens';
 import { useTheme } from '../context/ThemeProvider';
-import { useLayoutDirection } from '../hooks/useLayoutDirection';
+import { useSwipeReveal } from '../hooks/useSwipeReveal';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-let openRowRef = null;
-
-function closeOtherRow(rowRef) {
-  if (openRowRef !== rowRef) {
-    openRowRef?.current?.close();
-    openRowRef = rowRef;
-  }
-}
+const ACTION_WIDTH = 84;
 
 /**
  * Reveals `actions` at the end of a row. The row must also offer them as accessibility actions.
+ * ReanimatedSwipeable cannot be mirrored: its empty right panel covers the left actions and takes their taps.
  *
  * @param {object} props
  * @param {{name: string, label: string, icon: string, tone: string, onPress: () => void}[]} props.actions
  */
-export default function SwipeActions({ actions, isOpen, onOpenChange, children }) {
+export default function SwipeActions({ actions, children }) {
   const { tones } = useTheme();
-  const { isRTL } = useLayoutDirection();
-  const rowRef = useRef(null);
+  const { isOpen, gesture, rowStyle, closeRow } = useSwipeReveal(
+    actions.length * (ACTION_WIDTH + SPACING.sm),
+  );
 
-  function handleOpenStart() {
-    closeOtherRow(rowRef);
-    onOpenChange(true);
-  }
-
-  function renderActions() {
-    return (
-      <View aria-hidden={!isOpen} style={styles.actions}>
-        {actions.map(({ name, label, icon, tone, onPress }) => (
-          <Touchable
-            key={name}
-            tabIndex={isOpen ? 0 : -1}
-            onPress={() => {
-              rowRef.current.close();
-              onPress();
-            }}
-            style={[styles.action, { backgroundColor: tones[tone].background }]}
-          >
-            <Icon name={icon} size={22} tone={tone} />
-            <Text variant="chip" tone={tone} align="center">
-              {label}
-            </Text>
-          </Touchable>
-        ))}
-      </View>
-    );
+  function runAction(action) {
+    closeRow();
+    action.onPress();
   }
 
   return (
-    <Swipeable
-      ref={rowRef}
-      enabled={isOpen || actions.length > 0}
-      overshootFriction={8}
-      renderLeftActions={isRTL ? renderActions : undefined}
-      renderRightActions={isRTL ? undefined : renderActions}
-      onSwipeableOpenStartDrag={handleOpenStart}
-      onSwipeableClose={() => onOpenChange(false)}
-      containerStyle={styles.container}
-    >
-      {children}
-    </Swipeable>
+    <View>
+      {isOpen && (
+        <View style={[StyleSheet.absoluteFill, styles.actions]}>
+          {actions.map((action) => (
+            <Touchable
+              key={action.name}
+              onPress={() => runAction(action)}
+              style={[styles.action, { backgroundColor: tones[action.tone].background }]}
+            >
+              <Icon name={action.icon} size={22} tone={action.tone} />
+              <Text variant="chip" tone={action.tone} align="center">
+                {action.label}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
+      )}
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <Animated.View style={rowStyle}>
+          {children}
+          {isOpen && (
+            <Pressable
+              accessible={false}
+              tabIndex={-1}
+              onPress={closeRow}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </Animated.View>
+      </GestureDetector>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The default would clip the card's shadow.
-  container: { overflow: 'visible' },
-  actions: { flexDirection: 'row' },
+  actions: { flexDirection: 'row', justifyContent: 'flex-end', gap: SPACING.sm },
   action: {
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    minWidth: 76,
-    marginStart: SPACING.sm,
-    paddingHorizontal: SPACING.sm,
+    width: ACTION_WIDTH,
     borderRadius: RADIUS.card,
   },
 });

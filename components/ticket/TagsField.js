@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { MAX_TAG_COUNT, MAX_TAG_LENGTH } from '../../constants/tickets';
 import { SPACING } from '../../constants/tokens';
-import { matchesSearch } from '../../utils/search';
 import { parseTags, TAG_SEPARATOR_PATTERN } from '../../utils/tags';
 import Button from '../Button';
 import Chip from '../Chip';
@@ -16,7 +15,6 @@ import FieldLabel from '../FieldLabel';
 import InputFrame from '../InputFrame';
 import TextInput from '../TextInput';
 
-const MAX_SUGGESTION_COUNT = 4;
 const EMPTY_INPUT = { text: '', pendingTag: undefined };
 
 /** The tag being typed is already part of `value`, so a form that is saved before Return keeps it. */
@@ -26,9 +24,9 @@ export default function TagsField({ value, onChange, suggestions = [], isDisable
   const [error, setError] = useState();
   const [isFocused, setIsFocused] = useState(false);
   const committedTags = without(value, input.pendingTag);
-  const matchingTags = difference(suggestions, value).filter(
-    (tag) => input.pendingTag && matchesSearch(tag, input.pendingTag),
-  );
+  const suggestedTag =
+    input.pendingTag &&
+    difference(suggestions, value).find((tag) => tag.startsWith(input.pendingTag));
 
   function findLimitError(tags) {
     if (tags.length > MAX_TAG_COUNT) {
@@ -90,21 +88,15 @@ export default function TagsField({ value, onChange, suggestions = [], isDisable
           onBlur={() => setIsFocused(false)}
           style={styles.input}
         />
+        {suggestedTag && (
+          <Button
+            variant="link"
+            icon="add"
+            label={suggestedTag}
+            onPress={() => changeText(`${suggestedTag},`)}
+          />
+        )}
       </InputFrame>
-      {matchingTags.length > 0 && (
-        <View style={styles.suggestions}>
-          {matchingTags.slice(0, MAX_SUGGESTION_COUNT).map((tag) => (
-            <Button
-              key={tag}
-              variant="secondary"
-              size="small"
-              icon="add"
-              label={tag}
-              onPress={() => changeText(`${tag},`)}
-            />
-          ))}
-        </View>
-      )}
       <FieldError message={error} />
     </View>
   );
@@ -113,6 +105,5 @@ export default function TagsField({ value, onChange, suggestions = [], isDisable
 const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
   frame: { flexWrap: 'wrap', columnGap: 6, paddingVertical: 3 },
-  suggestions: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   input: { flexGrow: 1, width: 96 },
 });

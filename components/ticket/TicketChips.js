@@ -27,5 +27,5 @@ export default function TicketChips({ ticket }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 5 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
 });

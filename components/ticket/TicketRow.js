@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../constants/tokens';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -20,6 +20,7 @@ export default function TicketRow({ ticket, hasDraft, ...cardProps }) {
   const navigation = useNavigation();
   const { formatRelativeTime, formatShortRelativeTime } = useFormatters();
   const joinDetails = useJoinDetails();
+  const lineCount = Math.ceil(useWindowDimensions().fontScale);
   const now = useNow();
   const slaText = useSlaText(ticket, now);
   const details = [ticket.requester.name, `#${ticket.number}`];
@@ -54,7 +55,7 @@ export default function TicketRow({ ticket, hasDraft, ...cardProps }) {
             <Text
               weight={ticket.isUnread ? 'bold' : 'medium'}
               direction="content"
-              numberOfLines={1}
+              numberOfLines={lineCount}
               style={styles.lineText}
             >
               {ticket.subject}
@@ -73,7 +74,7 @@ export default function TicketRow({ ticket, hasDraft, ...cardProps }) {
             <Text
               variant="secondary"
               color="secondaryText"
-              numberOfLines={1}
+              numberOfLines={lineCount}
               ellipsizeMode="middle"
               style={styles.lineText}
             >

@@ -5,16 +5,18 @@ import Text from '../../components/Text';
 import { SPACING } from '../../constants/tokens';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 
+const MAX_LARGE_NAME_LENGTH = 26;
+
 export default function CustomerIdentity({ customer }) {
-  const isShortWindow = useIsShortWindow();
+  const isCompact = useIsShortWindow() || customer.name.length > MAX_LARGE_NAME_LENGTH;
 
   return (
     <View style={styles.identity}>
-      <Avatar name={customer.name} size={isShortWindow ? 44 : 64} />
+      <Avatar name={customer.name} size={isCompact ? 44 : 64} />
       <View style={styles.names}>
         <Text
           role="heading"
-          variant={isShortWindow ? 'heading' : 'title'}
+          variant={isCompact ? 'heading' : 'title'}
           color="onHeader"
           direction="content"
           numberOfLines={2}

@@ -1,5 +1,5 @@
 import isEqual from 'lodash/isEqual';
-import { memo, useState } from 'react';
+import { memo } from 'react';
 
 import SwipeActions from '../../components/SwipeActions';
 import TicketRow from '../../components/ticket/TicketRow';
@@ -9,18 +9,16 @@ import { useTicketActions } from './useTicketActions';
 function InboxRow({ ticket }) {
   const actions = useTicketActions(ticket);
   const hasDraft = useHasDraft(ticket.id);
-  const [isSwiped, setIsSwiped] = useState(false);
 
   function runAccessibilityAction({ nativeEvent }) {
     actions.find((action) => action.name === nativeEvent.actionName)?.onPress();
   }
 
   return (
-    <SwipeActions actions={actions} isOpen={isSwiped} onOpenChange={setIsSwiped}>
+    <SwipeActions actions={actions}>
       <TicketRow
         ticket={ticket}
         hasDraft={hasDraft}
-        disabled={isSwiped}
         accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
         onAccessibilityAction={runAccessibilityAction}
       />

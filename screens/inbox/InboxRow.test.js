@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { USER } from '../../test/account';
+import { createDraftKey, updateDraft } from '../../store/draftStore';
+import { USER, WORKSPACE_ID } from '../../test/account';
 import { createErrorResponse, fakeApi } from '../../test/fakeApi';
 import { renderWithProviders } from '../../test/render';
 import { createTicket } from '../../test/ticketFixtures';
@@ -50,6 +51,17 @@ test.each([
   await renderRow({ slaDueAt });
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('marks a ticket that has a draft', async () => {
+  const draftKey = createDraftKey({
+    userId: USER.id,
+    workspaceId: WORKSPACE_ID,
+    ticketId: 'ticket-1',
+  });
+  updateDraft(draftKey, { body: 'Hi Maya' });
+
+  expect(await renderRow({ id: 'ticket-1' })).toHaveTextContent(/Draft/);
 });
 
 test('hides an SLA that is more than 30 minutes away', async () => {

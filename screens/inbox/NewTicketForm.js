@@ -16,6 +16,7 @@ import { useCreateTicket } from '../../hooks/useCreateTicket';
 import { useCurrentUserId } from '../../hooks/useCurrentUser';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useTextRules } from '../../hooks/useTextRules';
+import { showErrorToast } from '../../utils/toast';
 import CustomerField from '../customers/CustomerField';
 import NewTicketProperties from './NewTicketProperties';
 
@@ -76,7 +77,7 @@ export default function NewTicketForm({ requester = null, closedTicket }) {
             label={t('newTicket.submit')}
             isLoading={creation.isPending}
             isDisabled={isOffline}
-            onPress={handleSubmit(submitTicket)}
+            onPress={handleSubmit(submitTicket, reportMissingRequester)}
           />
         </>
       }
@@ -114,4 +115,11 @@ export default function NewTicketForm({ requester = null, closedTicket }) {
       <DiscardChangesGuard isDirty={formState.isDirty} saveStatus={creation.status} />
     </FormBody>
   );
+}
+
+// Focusing an invalid text field scrolls it into view, but the requester field takes no focus.
+function reportMissingRequester({ requester, subject }) {
+  if (requester && !subject) {
+    showErrorToast(requester.message);
+  }
 }
