@@ -53,7 +53,7 @@ export default function SheetFrame({ label, header, isTall, onClose, children })
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}
-      style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}
+      style={[styles.container, { paddingTop: insets.top + SPACING.sm }]}
     >
       <Animated.View
         entering={FadeIn.duration(TRANSITION_DURATION_MS)}
