@@ -71,17 +71,20 @@ export async function greetVisitor(agent, ...replies) {
 /** Call it before the page loads. Resolves with a function that cuts or restores the page's sockets. */
 export async function controlSockets(page) {
   const openRoutes = [];
-  let isCut = false;
-  await page.routeWebSocket(/socket\.io/, (route) => {
-    if (isCut) {
-      route.close();
-    } else {
-      route.connectToServer();
-      openRoutes.push(route);
-    }
+  let networkRestored;
+  let restoreNetwork;
+  await page.routeWebSocket(/socket\.io/, async (route) => {
+    // A routed socket cannot fail with an error event, so an attempt during the cut waits instead.
+    await networkRestored;
+    route.connectToServer();
+    openRoutes.push(route);
   });
-  return async function setIsCut(value) {
-    isCut = value;
-    await Promise.all(openRoutes.splice(0).map((route) => route.close()));
+  return async function setIsCut(isCut) {
+    if (isCut) {
+      networkRestored = new Promise((resolve) => (restoreNetwork = resolve));
+      await Promise.all(openRoutes.splice(0).map((route) => route.close()));
+    } else {
+      restoreNetwork();
+    }
   };
 }

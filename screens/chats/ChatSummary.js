@@ -5,26 +5,14 @@ import Avatar from '../../components/Avatar';
 import Text from '../../components/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/tokens';
 import { useIsVisitorTyping } from '../../store/chatTypingStore';
-import { isolateText } from '../../utils/bidi';
 import { isWaiting } from '../../utils/chats';
 import TypingLabel from './TypingLabel';
 import { useVisitorName } from './useVisitorName';
 
 /** The visitor and the last message. `children` go at the end of the row. */
 export default function ChatSummary({ chat, children }) {
-  const { t } = useTranslation('chats');
   const name = useVisitorName(chat.visitor);
   const isTyping = useIsVisitorTyping(chat.id);
-
-  function getPreview({ lastMessage }) {
-    if (!lastMessage) {
-      return t('list.noMessages');
-    }
-    const { sender, excerpt } = lastMessage;
-    return sender === 'agent' && chat.status === 'active'
-      ? t('list.ownMessage', { excerpt: isolateText(excerpt) })
-      : excerpt;
-  }
 
   return (
     <View style={styles.row}>
@@ -37,20 +25,34 @@ export default function ChatSummary({ chat, children }) {
         <Text weight="semibold" direction="content" numberOfLines={1}>
           {name}
         </Text>
-        {isTyping ? (
-          <TypingLabel />
-        ) : (
-          <Text
-            variant="secondary"
-            color="secondaryText"
-            direction="content"
-            numberOfLines={isWaiting(chat) ? 2 : 1}
-          >
-            {getPreview(chat)}
-          </Text>
-        )}
+        {isTyping ? <TypingLabel /> : <MessagePreview chat={chat} />}
       </View>
       <View style={styles.details}>{children}</View>
+    </View>
+  );
+}
+
+// The excerpt has its own Text, so that it is truncated at its end whatever its direction.
+function MessagePreview({ chat }) {
+  const { t } = useTranslation('chats');
+  const isOwnMessage = chat.status === 'active' && chat.lastMessage?.sender === 'agent';
+
+  return (
+    <View style={styles.preview}>
+      {isOwnMessage && (
+        <Text variant="secondary" color="secondaryText">
+          {t('list.ownMessagePrefix')}
+        </Text>
+      )}
+      <Text
+        variant="secondary"
+        color="secondaryText"
+        direction="content"
+        numberOfLines={isWaiting(chat) ? 2 : 1}
+        style={styles.texts}
+      >
+        {chat.lastMessage?.excerpt ?? t('list.noMessages')}
+      </Text>
     </View>
   );
 }
@@ -63,5 +65,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
   },
   texts: { flex: 1 },
+  preview: { flexDirection: 'row', gap: SPACING.xs },
   details: { alignItems: 'flex-end', gap: SPACING.xs, maxWidth: '45%' },
 });

@@ -61,6 +61,7 @@
   background: var(--warning-surface);
   color: var(--warning);
   font-size: 14px;
+  white-space: pre-line;
 }
 
 /* A live region stays in the accessibility tree while it is empty. */
@@ -152,7 +153,7 @@ textarea:focus-visible {
   flex-wrap: wrap;
   align-items: flex-end;
   gap: 8px;
-  padding: 12px 12px max(12px, env(safe-area-inset-bottom));
+  padding: 12px 12px max(12px, var(--bottom-inset, 0px));
   border-top: 1px solid var(--border);
   background: var(--surface);
 }

@@ -209,6 +209,7 @@ h2 {
 
 @media (max-width: 480px) {
   .panel {
+    --bottom-inset: env(safe-area-inset-bottom);
     position: fixed;
     inset: auto 0 0;
     width: auto;

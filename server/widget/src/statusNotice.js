@@ -12,7 +12,7 @@ export function createStatusNotice({ config, translate }) {
   function describeClosure({ opensAt }) {
     const opening =
       opensAt && translate('opensAt', { time: openingFormat.format(new Date(opensAt)) });
-    return [translate('offline'), opening].filter(Boolean).join(' ');
+    return [translate('offline'), opening].filter(Boolean).join('\n');
   }
 
   function describeStatus({ visitorState: { chat, closure }, isAgentTyping }) {
