@@ -3,19 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';
-import { WEEKDAY_NAMES } from '../../../constants/notifications';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useWeekdays } from '../../../hooks/useWeekdays';
 import { isOvernight, parseDayHours } from './dayHours';
 import DayHoursSheet from './DayHoursSheet';
 
 export default function WorkingHoursGroup({ workingHours, isDisabled }) {
   const { t } = useTranslation('chats');
-  const { firstWeekday, formatWeekday, formatClockTime } = useFormatters();
+  const { formatClockTime } = useFormatters();
   const [editedDay, setEditedDay] = useState(null);
-  const days = WEEKDAY_NAMES.map((_, offset) => {
-    const index = (firstWeekday + offset) % WEEKDAY_NAMES.length;
-    return { weekday: WEEKDAY_NAMES[index], title: formatWeekday(index) };
-  });
+  const days = useWeekdays();
 
   function describeHours(dayHours) {
     if (dayHours.mode !== 'custom') {
