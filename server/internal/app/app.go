@@ -22,7 +22,7 @@ import (
 
 const (
 	readHeaderTimeout = 10 * time.Second
-	// A Socket.IO long poll stays open for up to 45 seconds.
+	// A Socket.IO long poll stays open for up to 25 seconds.
 	readWriteTimeout   = time.Minute
 	idleTimeout        = 2 * time.Minute
 	shutdownTimeout    = 15 * time.Second

@@ -3,6 +3,7 @@ package realtime
 
 import (
 	"net/http"
+	"time"
 
 	"github.com/gin-gonic/gin"
 	"github.com/zishang520/socket.io/servers/socket/v3"
@@ -14,6 +15,9 @@ import (
 
 const (
 	maximumPacketBytes = 64 << 10
+	// The library arms this timer after it sends a ping, so a fast pong can leave it running.
+	// It is longer than the 25-second ping interval, so that the next ping replaces it.
+	pingTimeout = 30 * time.Second
 	// Closing the transport would discard the queued session:ended event. A disconnected socket is in
 	// no room and its events are ignored, and the client then closes the transport.
 	closesTransport = false
@@ -33,6 +37,7 @@ type Server struct {
 func NewServer(domainServices *services.Services) *Server {
 	options := socket.DefaultServerOptions()
 	options.SetMaxHttpBufferSize(maximumPacketBytes)
+	options.SetPingTimeout(pingTimeout)
 	options.SetServeClient(false)
 	// Sockets authenticate by token, never by cookie, and the visitor handshake checks its own origin.
 	options.SetCors(&types.Cors{Origin: "*"})
