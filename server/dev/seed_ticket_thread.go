@@ -32,21 +32,21 @@ func (s *ticketSeeder) replayTicket(ctx context.Context, sample sampleTicket) er
 	if err != nil {
 		return err
 	}
-	triage := api.TicketChanges{Priority: &sample.Priority, Tags: &sample.Tags}
+	properties := api.TicketChanges{Status: &sample.Status, Priority: &sample.Priority, Tags: &sample.Tags}
 	if sample.Assignee != "" {
-		triage.AssigneeID.Set(owner.UserID)
+		properties.AssigneeID.Set(owner.UserID)
 	}
-	if _, err := s.Tickets.UpdateTicket(ctx, owner, created.ID, triage); err != nil {
-		return err
-	}
-	for _, message := range sample.Thread[1:] {
-		s.fakeClock.Advance(sampleMessageInterval)
-		if err := s.addMessage(ctx, created, message, owner); err != nil {
+	// A public reply sets the properties, and only a new ticket has no reply.
+	if sample.Status == api.TicketStatusNew {
+		if _, err := s.Tickets.UpdateTicket(ctx, owner, created.ID, properties); err != nil {
 			return err
 		}
 	}
-	if _, err := s.Tickets.UpdateTicket(ctx, owner, created.ID, api.TicketChanges{Status: &sample.Status}); err != nil {
-		return err
+	for _, message := range sample.Thread[1:] {
+		s.fakeClock.Advance(sampleMessageInterval)
+		if err := s.addMessage(ctx, created, message, owner, properties); err != nil {
+			return err
+		}
 	}
 	if sample.Status == api.TicketStatusSolved && sample.Age >= ticket.CloseDelay {
 		s.fakeClock.Advance(ticket.CloseDelay)
@@ -72,9 +72,12 @@ func (s *ticketSeeder) createTicket(ctx context.Context, sample sampleTicket, ow
 	})
 }
 
-func (s *ticketSeeder) addMessage(ctx context.Context, target api.Ticket, sample sampleMessage, owner identity.Actor) error {
+func (s *ticketSeeder) addMessage(ctx context.Context, target api.Ticket, sample sampleMessage, owner identity.Actor, properties api.TicketChanges) error {
 	if sample.Customer == "" {
 		input := api.MessageInput{Body: cmp.Or(sample.Reply, sample.Note), IsInternal: sample.Note != "", IdempotencyKey: rand.Text()}
+		if !input.IsInternal {
+			input.TicketChanges = &properties
+		}
 		_, err := s.Tickets.CreateMessage(ctx, cmp.Or(s.actorsByFirstName[sample.Author], owner), target.ID, input)
 		return err
 	}

@@ -6,35 +6,16 @@ import (
 	"errors"
 	"fmt"
 	"net/http"
-	"slices"
 	"strconv"
-	"unicode/utf8"
 
 	"github.com/gin-gonic/gin"
 	"github.com/google/uuid"
 
-	"github.com/covedesk/covedesk/server/api"
 	"github.com/covedesk/covedesk/server/internal/apperror"
-	"github.com/covedesk/covedesk/server/internal/customer"
 	"github.com/covedesk/covedesk/server/internal/localization"
 	"github.com/covedesk/covedesk/server/internal/ticket"
 	"github.com/covedesk/covedesk/server/internal/workspace"
 )
-
-// contactFormView is the data of contact.html.
-type contactFormView struct {
-	Fields []contactField
-	Nonce  string
-	// Notice is an error that concerns no single field.
-	Notice string
-}
-
-type contactField struct {
-	Name          string
-	Value         string
-	MaximumLength int
-	Error         string
-}
 
 // contactSentView is the data of contact_sent.html.
 type contactSentView struct {
@@ -65,11 +46,17 @@ func (p *pages) bindWorkspace(handle func(*gin.Context, workspace.Workspace)) gi
 }
 
 func showContactForm(c *gin.Context, recipient workspace.Workspace) {
-	renderContactForm(c, http.StatusOK, recipient, contactFormView{Fields: listContactFields(ticket.ContactForm{}), Nonce: rand.Text()})
+	renderContactForm(c, http.StatusOK, recipient, newBlankContactView())
 }
 
 // submitContactForm redirects after a success, so that a reload sends nothing. A failure shows the form with its text.
 func (p *pages) submitContactForm(c *gin.Context, recipient workspace.Workspace) {
+	if _, isTooLarge := errors.AsType[*http.MaxBytesError](c.Request.ParseForm()); isTooLarge {
+		view := newBlankContactView()
+		view.Notice = localization.Translate(getBrowserLocale(c), "contact.tooLarge", localization.Values{"Maximum": ticket.MaximumBodyLength})
+		renderContactForm(c, http.StatusRequestEntityTooLarge, recipient, view)
+		return
+	}
 	form := ticket.ContactForm{
 		Name:    c.PostForm("name"),
 		Email:   c.PostForm("email"),
@@ -111,33 +98,4 @@ func showContactConfirmation(c *gin.Context, recipient workspace.Workspace) {
 		FormPath:     "/contact/" + recipient.ID.String(),
 	}
 	renderPage(c, http.StatusOK, "contact_sent.html", content)
-}
-
-func renderContactForm(c *gin.Context, status int, recipient workspace.Workspace, view contactFormView) {
-	content := page{Locale: getBrowserLocale(c), Data: view}
-	content.Title = localization.Translate(content.Locale, "contact.title", localization.Values{"Workspace": recipient.Name})
-	content.Subtitle = content.Translate("contact.subtitle")
-	renderPage(c, status, "contact.html", content)
-}
-
-func listContactFields(form ticket.ContactForm) []contactField {
-	return []contactField{
-		{Name: "name", Value: form.Name, MaximumLength: customer.MaximumNameLength},
-		{Name: "email", Value: form.Email},
-		{Name: "subject", Value: form.Subject, MaximumLength: ticket.MaximumSubjectLength},
-		{Name: "message", Value: form.Message, MaximumLength: ticket.MaximumBodyLength},
-	}
-}
-
-func setFieldErrors(fields []contactField, invalidNames []string, locale api.Locale) {
-	for index, field := range fields {
-		if !slices.Contains(invalidNames, field.Name) {
-			continue
-		}
-		messageID := "contact.errors." + field.Name
-		if field.MaximumLength > 0 && utf8.RuneCountInString(field.Value) > field.MaximumLength {
-			messageID = "contact.errors.tooLong"
-		}
-		fields[index].Error = localization.Translate(locale, messageID, localization.Values{"Maximum": field.MaximumLength})
-	}
 }

@@ -107,6 +107,15 @@ func TestRefusedContactFormKeepsTypedTextAsText(t *testing.T) {
 	assert.Contains(t, string(response.Body), "The &lt;/textarea&gt; tag breaks my page")
 }
 
+func TestContactFormOverTheRequestSizeNamesTheLimit(t *testing.T) {
+	t.Parallel()
+	h := startHelpdesk(t)
+
+	response := h.submitContactForm(t, url.Values{"message": {strings.Repeat("a", 1<<20)}})
+
+	assert.Contains(t, string(response.RequireStatus(http.StatusRequestEntityTooLarge).Body), "shorten it to 20000 characters")
+}
+
 func TestEleventhContactFormWaitsTenMinutes(t *testing.T) {
 	t.Parallel()
 	h := startHelpdesk(t)
