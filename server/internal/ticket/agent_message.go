@@ -3,7 +3,6 @@ package ticket
 import (
 	"cmp"
 	"context"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -12,7 +11,6 @@ import (
 	"github.com/covedesk/covedesk/server/internal/apperror"
 	"github.com/covedesk/covedesk/server/internal/database"
 	"github.com/covedesk/covedesk/server/internal/identity"
-	"github.com/covedesk/covedesk/server/internal/notification"
 	"github.com/covedesk/covedesk/server/internal/textinput"
 	"github.com/covedesk/covedesk/server/internal/ticket/store"
 )
@@ -66,6 +64,10 @@ func (s *Service) addAgentMessage(ctx context.Context, actor identity.Actor, tic
 	if _, err := s.attachments.ClaimAttachments(ctx, ticket.WorkspaceID, &actor.UserID, input.AttachmentIds); err != nil {
 		return api.Message{}, err
 	}
+	mentions, err := s.resolveMentions(ctx, ticket.WorkspaceID, input)
+	if err != nil {
+		return api.Message{}, err
+	}
 	entry := store.CreateMessageParams{
 		WorkspaceID:    ticket.WorkspaceID,
 		TicketID:       ticket.ID,
@@ -76,11 +78,7 @@ func (s *Service) addAgentMessage(ctx context.Context, actor identity.Actor, tic
 		IdempotencyKey: input.IdempotencyKey,
 	}
 	if input.IsInternal {
-		mentions, err := s.notifyMentionedMembers(ctx, actor, ticket, input)
-		if err != nil {
-			return api.Message{}, err
-		}
-		return s.addThreadEntry(ctx, entry, messageMetadata{Mentions: mentions})
+		return s.addNote(ctx, ticket, entry, mentions)
 	}
 	queued, err := s.queueReplyEmail(ctx, ticket, store.MessageDetail{
 		AuthorName: actor.DisplayName, Body: input.Body, AttachmentIds: input.AttachmentIds, SequenceNumber: endOfThread,
@@ -90,24 +88,6 @@ func (s *Service) addAgentMessage(ctx context.Context, actor identity.Actor, tic
 	}
 	entry.OutboundEmailID, entry.EmailMessageID = &queued.ID, queued.MessageID
 	return s.addThreadEntry(ctx, entry, messageMetadata{})
-}
-
-func (s *Service) notifyMentionedMembers(ctx context.Context, actor identity.Actor, ticket store.Ticket, note api.MessageInput) ([]api.Mention, error) {
-	if !strings.ContainsAny(note.Body, mentionSigns) {
-		return nil, nil
-	}
-	members, err := s.workspaces.ListMembers(ctx, ticket.WorkspaceID)
-	if err != nil {
-		return nil, err
-	}
-	mentions := FindMentions(note.Body, members, note.MentionedUserIds)
-	recipientIDs := make([]uuid.UUID, len(mentions))
-	for index, mention := range mentions {
-		recipientIDs[index] = mention.UserID
-	}
-	return mentions, s.recordNotification(ctx, ticket, notification.Event{
-		Kind: notification.KindMentioned, RecipientIDs: recipientIDs, ActorID: actor.UserID, Excerpt: note.Body,
-	})
 }
 
 func (s *Service) validateThreadIsSeen(ctx context.Context, actor identity.Actor, ticketID uuid.UUID, lastSeenID *uuid.UUID) error {

@@ -1,6 +1,7 @@
 package ticket_test
 
 import (
+	"net/http"
 	"testing"
 	"unicode/utf16"
 
@@ -98,4 +99,15 @@ func TestNameInPublicReplyNotifiesNobody(t *testing.T) {
 	h.agent.Reply(h.ticket.ID, "@Hana will call you.")
 
 	assert.Empty(t, listNotificationKinds(h.colleague))
+}
+
+func TestPickedUserMustBeMember(t *testing.T) {
+	t.Parallel()
+	h := startHelpdesk(t)
+	outsider := h.CreateWorkspace("Alpine Gear").AddAgent("Nora Lindgren")
+	for _, isInternal := range []bool{true, false} {
+		response := h.agent.PostMessage(h.ticket.ID, api.MessageInput{Body: "Hello", IsInternal: isInternal, MentionedUserIds: []uuid.UUID{outsider.User.ID}})
+
+		assert.Equal(t, "mentionedUserIds", response.RequireError(http.StatusBadRequest, "validation_failed").Field)
+	}
 }
