@@ -80,8 +80,9 @@ CREATE TABLE tickets (
   created_at timestamptz NOT NULL,
   updated_at timestamptz NOT NULL,
   is_unresolved boolean NOT NULL GENERATED ALWAYS AS (status IN ('new', 'open', 'pending')) STORED,
+  -- Normalization expands ligatures, and an index entry holds at most 2,704 bytes.
   search_text text NOT NULL
-    GENERATED ALWAYS AS (normalize_search_text(' ' || subject || ' ' || requester_name || ' ' || number::text)) STORED,
+    GENERATED ALWAYS AS (left(normalize_search_text(' ' || number::text || ' ' || requester_name || ' ' || subject), 640)) STORED,
   UNIQUE (id, workspace_id),
   UNIQUE (number, workspace_id),
   CONSTRAINT tickets_group_fkey FOREIGN KEY (workspace_id, group_id)
@@ -91,11 +92,12 @@ CREATE TABLE tickets (
   FOREIGN KEY (requester_id, workspace_id, requester_name) REFERENCES customers (id, workspace_id, name) ON UPDATE CASCADE,
   FOREIGN KEY (follow_up_of_id, workspace_id) REFERENCES tickets (id, workspace_id)
 ) WITH (fillfactor = 90);
-CREATE INDEX tickets_list_index ON tickets (workspace_id, is_unresolved, updated_at, number);
+-- The included columns let a search scan the leading rows of a list without reading the table.
+CREATE INDEX tickets_list_index ON tickets (workspace_id, is_unresolved, updated_at, number) INCLUDE (id, search_text);
 CREATE INDEX tickets_assignee_list_index ON tickets (assignee_id, workspace_id, is_unresolved, updated_at, number)
-  WHERE assignee_id IS NOT NULL;
+  INCLUDE (id, search_text) WHERE assignee_id IS NOT NULL;
 CREATE INDEX tickets_unassigned_list_index ON tickets (workspace_id, is_unresolved, updated_at, number)
-  WHERE assignee_id IS NULL AND status IN ('new', 'open', 'pending');
+  INCLUDE (id, search_text) WHERE assignee_id IS NULL AND status IN ('new', 'open', 'pending');
 CREATE INDEX tickets_requester_list_index ON tickets (requester_id, is_unresolved, updated_at, number);
 CREATE INDEX tickets_search_index ON tickets USING gin (workspace_id, search_text gin_trgm_ops) WITH (fastupdate = off);
 CREATE INDEX tickets_sla_index ON tickets (sla_due_at) WHERE sla_due_at IS NOT NULL AND sla_due_at <> ALL (notified_sla_due_times);

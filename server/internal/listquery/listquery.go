@@ -24,9 +24,10 @@ const selectListedIDs = `SELECT id FROM {table} WHERE {scope} ORDER BY {order} L
 
 // A frequent word fills the page from the list's leading rows. The trigram index, which returns every match
 // in no order, is read only if that fails and the list has more rows. OFFSET 0 keeps the planner on that index.
+// The sub-selects hide scanLimit from the planner, which sorts a whole list that it expects to be shorter.
 const selectMatchingIDs = `
 WITH leading_matches AS (
-  SELECT id FROM (SELECT * FROM {table} WHERE {scope} ORDER BY {order} LIMIT {scanLimit}) AS leading_rows
+  SELECT id FROM (SELECT * FROM {table} WHERE {scope} ORDER BY {order} LIMIT (SELECT {scanLimit})) AS leading_rows
   WHERE {match} ORDER BY {order} LIMIT {limit}
 ), indexed_matches AS (
   SELECT id FROM (SELECT * FROM {table} WHERE workspace_id = @workspace_id AND {match} OFFSET 0) AS matching_rows
@@ -36,7 +37,7 @@ SELECT id FROM leading_matches
 UNION ALL
 SELECT id FROM indexed_matches
 WHERE (SELECT count(*) FROM leading_matches) < {limit}
-  AND (SELECT true FROM {table} WHERE {scope} ORDER BY {order} OFFSET {scanLimit} LIMIT 1)`
+  AND (SELECT true FROM {table} WHERE {scope} ORDER BY {order} OFFSET (SELECT {scanLimit}) LIMIT 1)`
 
 // List describes a table with the columns id, workspace_id and search_text.
 type List struct {

@@ -3,6 +3,7 @@ package ticket_test
 import (
 	"net/http"
 	"net/url"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -109,4 +110,14 @@ func TestSearchFindsTicketsBeyondTheScannedRows(t *testing.T) {
 	h.workspace.ReceiveTicket("Charged late")
 
 	assert.Equal(t, []string{"Charged late", "Charged twice"}, h.searchSubjects("charged"))
+}
+
+func TestSubjectOfLigaturesIsSearchable(t *testing.T) {
+	t.Parallel()
+	h := startHelpdesk(t)
+	subject := strings.Repeat("\uFDFA", 200)
+
+	h.workspace.ReceiveTicket(subject)
+
+	assert.Equal(t, []string{subject}, h.searchSubjects("وسلم"))
 }
