@@ -29,6 +29,7 @@ export default function BookingCard({ booking, now, isNext, onReschedule, onCanc
   const isEnded = !isCancelled && hasEnded(booking, now);
   const isMuted = isCancelled || isEnded;
   const status = isEnded ? 'ended' : booking.status;
+  const shortUrl = booking.meetingUrl.replace('https://', '');
 
   return (
     <Card style={[styles.card, isNext && styles.next, isMuted && styles.muted]}>
@@ -60,7 +61,7 @@ export default function BookingCard({ booking, now, isNext, onReschedule, onCanc
               numberOfLines={1}
               style={styles.url}
             >
-              {booking.meetingUrl.replace('https://', '')}
+              {shortUrl}
             </Text>
           </View>
           <BookingActions

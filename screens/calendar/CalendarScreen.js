@@ -8,19 +8,20 @@ import { useCalendarWeek } from '../../hooks/useCalendarWeek';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useJoinDetails } from '../../hooks/useJoinDetails';
-import { getDay, getStartOfDay } from '../../utils/calendarDays';
+import { addDays, getDay, getStartOfDay, getWeekday } from '../../utils/calendarDays';
 import BookingList from './BookingList';
 import WeekStrip from './WeekStrip';
 
 export default function CalendarScreen({ navigation, route }) {
   const { t } = useTranslation('calendar');
-  const { formatDay, formatLongDate } = useFormatters();
+  const { formatDate, formatDay, formatLongDate, formatWeekday } = useFormatters();
   const joinDetails = useJoinDetails();
   const isOffline = useIsOffline();
   const [isPickingDate, setIsPickingDate] = useState(false);
   const week = useCalendarWeek(route.params?.day);
   const { selectedDay, timeZone } = week;
   const meetingCount = week.countMeetings(selectedDay);
+  const hasRelativeName = [-1, 0, 1].some((offset) => addDays(week.today, offset) === selectedDay);
 
   const selectDay = (day) => navigation.setParams({ day: day === week.today ? undefined : day });
   const selectDate = (date) => selectDay(getDay(date, timeZone));
@@ -29,9 +30,9 @@ export default function CalendarScreen({ navigation, route }) {
   return (
     <Screen
       variant="large"
-      title={formatDay(selectedDay, timeZone)}
+      title={hasRelativeName ? formatDay(selectedDay, timeZone) : formatDate(selectedDay)}
       subtitle={joinDetails([
-        formatLongDate(selectedDay, timeZone),
+        hasRelativeName ? formatLongDate(selectedDay) : formatWeekday(getWeekday(selectedDay)),
         meetingCount > 0 && t('meetingCount', { count: meetingCount }),
       ])}
       actions={

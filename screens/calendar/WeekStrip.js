@@ -22,17 +22,7 @@ export default function WeekStrip({ week, onSelectDay }) {
     maxFontSizeMultiplier: MAX_STRIP_FONT_SCALE,
   };
 
-  function renderWeekButton(label, icon, dayCount) {
-    return (
-      <Touchable
-        aria-label={label}
-        onPress={() => onSelectDay(addDays(selectedDay, dayCount))}
-        style={styles.control}
-      >
-        <Icon name={icon} color="onHeader" />
-      </Touchable>
-    );
-  }
+  const moveSelection = (dayCount) => onSelectDay(addDays(selectedDay, dayCount));
 
   return (
     <View style={styles.strip}>
@@ -47,8 +37,20 @@ export default function WeekStrip({ week, onSelectDay }) {
             </View>
           </Touchable>
         )}
-        {renderWeekButton(t('week.previous'), 'chevron-back', -DAYS_PER_WEEK)}
-        {renderWeekButton(t('week.next'), 'chevron-forward', DAYS_PER_WEEK)}
+        <Touchable
+          aria-label={t('week.previous')}
+          onPress={() => moveSelection(-DAYS_PER_WEEK)}
+          style={styles.control}
+        >
+          <Icon name="chevron-back" color="onHeader" />
+        </Touchable>
+        <Touchable
+          aria-label={t('week.next')}
+          onPress={() => moveSelection(DAYS_PER_WEEK)}
+          style={styles.control}
+        >
+          <Icon name="chevron-forward" color="onHeader" />
+        </Touchable>
       </View>
       <View role="radiogroup" aria-label={t('week.days')} style={styles.days}>
         {week.days.map((day) => (

@@ -22,6 +22,7 @@ export default function WeekStripDay({ day, meetingCount, isToday, isSelected, o
   const styles = useStyles(createStyles);
   const color = isSelected ? 'onHeaderSelected' : 'onHeader';
   const date = formatLongDate(day);
+  const weekday = formatWeekday(getWeekday(day), 'short');
 
   return (
     <Touchable
@@ -45,7 +46,7 @@ export default function WeekStripDay({ day, meetingCount, isToday, isSelected, o
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_STRIP_FONT_SCALE}
       >
-        {formatWeekday(getWeekday(day), 'short')}
+        {weekday}
       </Text>
       <Text variant="heading" color={color} maxFontSizeMultiplier={MAX_STRIP_FONT_SCALE}>
         {formatNumber(getDayOfMonth(day))}

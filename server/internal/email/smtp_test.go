@@ -1,6 +1,7 @@
 package email_test
 
 import (
+	"net"
 	"strings"
 	"testing"
 
@@ -28,6 +29,24 @@ func TestInvalidSMTPURLIsRefusedWithoutItsPassword(t *testing.T) {
 		require.ErrorContains(t, err, "SMTP_URL", smtpURL)
 		assert.NotContains(t, err.Error(), "hunter2")
 	}
+}
+
+func TestDroppedConnectionLeavesTheEmailPending(t *testing.T) {
+	t.Parallel()
+	listener, err := net.Listen("tcp", "127.0.0.1:0")
+	require.NoError(t, err)
+	defer listener.Close()
+	go func() {
+		if connection, err := listener.Accept(); err == nil {
+			_, _ = connection.Write([]byte("220 localhost\r\n"))
+			_ = connection.Close()
+		}
+	}()
+	server := testserver.Start(t, func(settings *config.Config) { settings.SMTPURL = "smtp://" + listener.Addr().String() + "?tls=off" })
+
+	queued := queueEmail(t, server, email.Message{})
+
+	assert.Equal(t, email.StatusPending, getOutboxRow(t, server, queued.ID).status)
 }
 
 func TestServerWithoutTLSGetsNoEmailByDefault(t *testing.T) {

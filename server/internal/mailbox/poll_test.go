@@ -1,6 +1,7 @@
 package mailbox_test
 
 import (
+	"sync"
 	"testing"
 	"time"
 
@@ -9,6 +10,7 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"github.com/covedesk/covedesk/server/api"
+	"github.com/covedesk/covedesk/server/internal/jobs"
 	"github.com/covedesk/covedesk/server/internal/mailbox"
 )
 
@@ -32,6 +34,18 @@ func TestConversationThroughIMAPAndSMTP(t *testing.T) {
 	h.pollMailboxes()
 	assert.Equal(t, api.TicketStatusOpen, h.agent.GetTicket(ticket.ID).Status)
 	assert.Len(t, h.listMessages(ticket), 3)
+}
+
+func TestPeriodicJobImportsMail(t *testing.T) {
+	t.Parallel()
+	h := startHelpdesk(t)
+	h.imap.Deliver(readFixture(t, "gmail-new"))
+
+	var runner sync.WaitGroup
+	runner.Go(func() { jobs.NewRunner(h.Services).RunPeriodicJobs(t.Context()) })
+	t.Cleanup(runner.Wait)
+
+	assert.Eventually(t, func() bool { return len(h.listTickets()) == 1 }, testserver.WaitTimeout, testserver.PollInterval)
 }
 
 func TestConnectingDoesNotImportOldMail(t *testing.T) {

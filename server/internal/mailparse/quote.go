@@ -29,8 +29,9 @@ func splitQuotedText(text string, message Message) (body, quotedText string) {
 		return text, ""
 	}
 	lines := strings.Split(text, "\n")
-	startIndex := findHeaderBlock(lines)
-	startIndex = findTrailingQuotation(lines[:startIndex], len(message.References) > 0)
+	isReply := len(message.References) > 0
+	startIndex := findHeaderBlock(lines, isReply)
+	startIndex = findTrailingQuotation(lines[:startIndex], isReply)
 	body = strings.TrimSpace(strings.Join(lines[:startIndex], "\n"))
 	if body == "" && len(message.Files) == 0 {
 		return text, ""
@@ -39,9 +40,11 @@ func splitQuotedText(text string, message Message) (body, quotedText string) {
 }
 
 // findHeaderBlock returns the index at which Outlook's form of history starts, or len(lines).
-func findHeaderBlock(lines []string) int {
+// Outside a reply, its first line needs an email address.
+func findHeaderBlock(lines []string, isReply bool) int {
 	for index := 0; index+minimumHeaderLineCount <= len(lines); index++ {
-		if !fromLinePattern.MatchString(lines[index]) || !dateLinePattern.MatchString(lines[index+1]) || !headerLinePattern.MatchString(lines[index+2]) {
+		namesSender := fromLinePattern.MatchString(lines[index]) && (isReply || strings.Contains(lines[index], "@"))
+		if !namesSender || !dateLinePattern.MatchString(lines[index+1]) || !headerLinePattern.MatchString(lines[index+2]) {
 			continue
 		}
 		if endIndex := skipBackward(lines[:index], isBlankLine); endIndex > 0 && separatorPattern.MatchString(lines[endIndex-1]) {

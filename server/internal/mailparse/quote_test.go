@@ -45,6 +45,12 @@ func TestOwnWordsAreNeverCollapsed(t *testing.T) {
 	}
 }
 
+func TestFirstMessageThatResemblesHistoryStaysVisible(t *testing.T) {
+	for _, text := range []string{"My trip\nFrom: Berlin\nDeparture: 10:00\nTo: Lisbon", "It prints\n> disk full"} {
+		assert.Equal(t, text, parseMessage(t, fromHeader+"\n"+text).Body)
+	}
+}
+
 func TestForwardedMessageStaysVisible(t *testing.T) {
 	const text = "Is this genuine?\n\nFrom: Billing\nSent: 12 January 2027 10:00\nTo: Maya\n\nYour invoice"
 
