@@ -8,6 +8,7 @@ import { test as baseTest, expect } from './support/fixtures';
 import { interceptRequests } from './support/network';
 import { waitForEmail } from './support/server';
 
+const DAY_LABEL_FORMAT = 'dddd, MMMM D';
 const MEETING_URL = 'https://video.example/support';
 
 // The device's clock is set to 08:00 on a day that is still ahead on the server, so that "today"
@@ -63,7 +64,7 @@ test('a meeting booked in Calendar appears on its day and invites the customer',
   await page.getByRole('button', { name: /^Customer\b/ }).click();
   await page.getByRole('dialog').getByText('Maya Okafor').click();
   await page.getByRole('textbox', { name: 'Meeting link' }).fill('meet.google.com/abc-defg-hij');
-  await getOption(page, calendar.today.clone().add(1, 'day').format('dddd, MMMM D')).click();
+  await getOption(page, calendar.today.clone().add(1, 'day').format(DAY_LABEL_FORMAT)).click();
   await getOption(page, '2:00 PM').click();
 
   await getButton(page, /^Book .*2:00 PM/).click();
@@ -81,6 +82,7 @@ test("the customer page books with the agent's last link", async ({ page, calend
   await getButton(page, /Maya Okafor/).click();
   await page.getByText('Book meeting').click();
   await expect(page.getByRole('textbox', { name: 'Meeting link' })).toHaveValue(MEETING_URL);
+  await getOption(page, calendar.today.format(DAY_LABEL_FORMAT)).click();
   await getOption(page, '2:00 PM').click();
 
   await getButton(page, /^Book .*2:00 PM/).click();
@@ -124,7 +126,7 @@ test('the date picker opens another day', async ({ page, calendar }) => {
   await page.getByLabel('YYYY-MM-DD').fill(laterDay.format('YYYY-MM-DD'));
   await getButton(page, 'Done').click();
 
-  await expect(getOption(page, laterDay.format('dddd, MMMM D'))).toBeChecked();
+  await expect(getOption(page, laterDay.format(DAY_LABEL_FORMAT))).toBeChecked();
   await expect(page.getByText('No meetings')).toBeVisible();
 });
 

@@ -115,7 +115,7 @@ export default [
   createScene('today', []),
   createScene('ended', [], { now: parseLocalTime(12, '14:35') }),
   createScene('long-content', [], { stubRoute: serveItems('/bookings', LONG_BOOKINGS) }),
-  createScene('empty', ['week.next']),
+  createScene('empty', [({ page }) => page.getByRole('radio').nth(6).click()]),
   createScene('loading', [], {
     stubRoute: (page) => holdRequests(page, '/bookings'),
     isLoading: true,

@@ -12,13 +12,8 @@ import { hasEnded, isActive } from '../../utils/bookings';
 import BookingActions from './BookingActions';
 import BookingCountdown from './BookingCountdown';
 import BookingCustomer from './BookingCustomer';
+import CancelReason from './CancelReason';
 
-const STATUS_TONES = {
-  scheduled: 'blue',
-  rescheduled: 'amber',
-  cancelled: 'neutral',
-  ended: 'neutral',
-};
 const PROVIDER_ICONS = { zoom: 'videocam-outline', meet: 'logo-google', other: 'link-outline' };
 
 export default function BookingCard({ booking, now, isNext, onReschedule, onCancel }) {
@@ -42,13 +37,11 @@ export default function BookingCard({ booking, now, isNext, onReschedule, onCanc
         >
           {formatTimeRange(booking)}
         </Text>
-        <Chip label={t(`status.${status}`)} tone={STATUS_TONES[status]} />
+        <Chip label={t(`status.${status}`)} tone={status === 'rescheduled' ? 'amber' : 'neutral'} />
       </View>
       <BookingCustomer customer={booking.customer} isMuted={isMuted} />
       {isCancelled ? (
-        <Text variant="secondary" color="secondaryText" direction="content">
-          {booking.cancelReason}
-        </Text>
+        <CancelReason reason={booking.cancelReason} />
       ) : (
         <>
           <View style={styles.link}>

@@ -109,6 +109,16 @@ test('a cancellation on another device appears with its reason', async () => {
   expect(await screen.findByText(/Customer asked/)).toBeVisible();
 });
 
+test('a long cancel reason expands on a tap', async () => {
+  const cancelReason = 'The team is at a trade fair. '.repeat(10) + 'Try March.';
+  serveBookings(createBooking({ status: 'cancelled', cancelReason }));
+  renderScreen(CalendarScreen);
+
+  await userEvent.press(await screen.findByRole('button', { name: /trade fair.*…/ }));
+
+  expect(screen.getByText(/Try March/)).toBeVisible();
+});
+
 test('offline, the other days of the week are readable but not changeable', async () => {
   renderScreen(CalendarScreen);
   await screen.findByText('Scheduled');

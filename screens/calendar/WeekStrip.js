@@ -7,6 +7,7 @@ import Touchable from '../../components/Touchable';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/tokens';
 import { useStyles } from '../../context/ThemeProvider';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { addDays, DAYS_PER_WEEK } from '../../utils/calendarDays';
 import WeekStripDay, { MAX_STRIP_FONT_SCALE } from './WeekStripDay';
 
@@ -15,6 +16,8 @@ export default function WeekStrip({ week, onSelectDay }) {
   const { formatMonthYear } = useFormatters();
   const styles = useStyles(createStyles);
   const { selectedDay, today } = week;
+  // On a short screen, the current week gives this line's height to the first card.
+  const hasToolbar = !useIsShortWindow() || !week.days.includes(today);
   const textProps = {
     variant: 'secondary',
     weight: 'semibold',
@@ -26,32 +29,34 @@ export default function WeekStrip({ week, onSelectDay }) {
 
   return (
     <View style={styles.strip}>
-      <View style={styles.toolbar}>
-        <Text {...textProps} style={styles.month}>
-          {formatMonthYear(selectedDay)}
-        </Text>
-        {selectedDay !== today && (
-          <Touchable onPress={() => onSelectDay(today)} style={styles.control}>
-            <View style={styles.todayPill}>
-              <Text {...textProps}>{t('format:today')}</Text>
-            </View>
+      {hasToolbar && (
+        <View style={styles.toolbar}>
+          <Text {...textProps} style={styles.month}>
+            {formatMonthYear(selectedDay)}
+          </Text>
+          {selectedDay !== today && (
+            <Touchable onPress={() => onSelectDay(today)} style={styles.control}>
+              <View style={styles.todayPill}>
+                <Text {...textProps}>{t('format:today')}</Text>
+              </View>
+            </Touchable>
+          )}
+          <Touchable
+            aria-label={t('week.previous')}
+            onPress={() => moveSelection(-DAYS_PER_WEEK)}
+            style={styles.control}
+          >
+            <Icon name="chevron-back" color="onHeader" />
           </Touchable>
-        )}
-        <Touchable
-          aria-label={t('week.previous')}
-          onPress={() => moveSelection(-DAYS_PER_WEEK)}
-          style={styles.control}
-        >
-          <Icon name="chevron-back" color="onHeader" />
-        </Touchable>
-        <Touchable
-          aria-label={t('week.next')}
-          onPress={() => moveSelection(DAYS_PER_WEEK)}
-          style={styles.control}
-        >
-          <Icon name="chevron-forward" color="onHeader" />
-        </Touchable>
-      </View>
+          <Touchable
+            aria-label={t('week.next')}
+            onPress={() => moveSelection(DAYS_PER_WEEK)}
+            style={styles.control}
+          >
+            <Icon name="chevron-forward" color="onHeader" />
+          </Touchable>
+        </View>
+      )}
       <View role="radiogroup" aria-label={t('week.days')} style={styles.days}>
         {week.days.map((day) => (
           <WeekStripDay

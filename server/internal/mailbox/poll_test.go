@@ -12,6 +12,7 @@ import (
 	"github.com/covedesk/covedesk/server/api"
 	"github.com/covedesk/covedesk/server/internal/jobs"
 	"github.com/covedesk/covedesk/server/internal/mailbox"
+	"github.com/covedesk/covedesk/server/internal/testserver"
 )
 
 func TestConversationThroughIMAPAndSMTP(t *testing.T) {
