@@ -3,6 +3,7 @@ package main
 import (
 	"context"
 	"fmt"
+	"io"
 	"os"
 
 	"github.com/spf13/cobra"
@@ -14,25 +15,28 @@ func (c *commandLine) newEmailCommand() *cobra.Command {
 	return newCommandGroup("email", "Import email", c.bindWorkspaceAction(&cobra.Command{
 		Use:   "import FILE...",
 		Short: "Turn .eml files into tickets and replies",
-		Long: "Turn .eml files into tickets and replies, in the given order. The FILE - is standard input.\n" +
+		Long: "Turn .eml files into tickets and replies. The FILE - is standard input. Give a reply after the email that it answers.\n" +
 			"A file that fails is reported and does not stop the others; the exit status is then 1.",
 		Args: cobra.MinimumNArgs(1),
 	}, importEmailFiles))
 }
 
 func importEmailFiles(ctx context.Context, run invocation) error {
+	results, err := run.Mailboxes.ImportEmails(ctx, run.workspace.ID, run.arguments, func(path string) (io.ReadCloser, error) {
+		if path == "-" {
+			return io.NopCloser(run.command.InOrStdin()), nil
+		}
+		return os.Open(path)
+	})
+	if err != nil {
+		return err
+	}
 	failedCount := 0
-	for _, path := range run.arguments {
-		if err := ctx.Err(); err != nil {
-			return err
-		}
-		result, err := importEmailFile(ctx, run, path)
-		if err != nil {
+	for index, result := range results {
+		if result.Err != nil {
 			failedCount++
-			run.command.PrintErrf("%s: %v\n", path, err)
-			continue
-		}
-		if err := run.printLine("%s: %s", path, describeImportResult(result)); err != nil {
+			run.command.PrintErrf("%s: %v\n", run.arguments[index], result.Err)
+		} else if err := run.printLine("%s: %s", run.arguments[index], describeImportResult(result.ImportResult)); err != nil {
 			return err
 		}
 	}
@@ -40,18 +44,6 @@ func importEmailFiles(ctx context.Context, run invocation) error {
 		return fmt.Errorf("%d of %d files were not imported", failedCount, len(run.arguments))
 	}
 	return nil
-}
-
-func importEmailFile(ctx context.Context, run invocation, path string) (mailbox.ImportResult, error) {
-	if path == "-" {
-		return run.Mailboxes.ImportEmail(ctx, run.workspace.ID, run.command.InOrStdin())
-	}
-	file, err := os.Open(path)
-	if err != nil {
-		return mailbox.ImportResult{}, err
-	}
-	defer file.Close()
-	return run.Mailboxes.ImportEmail(ctx, run.workspace.ID, file)
 }
 
 func describeImportResult(result mailbox.ImportResult) string {

@@ -32,18 +32,22 @@ type source struct {
 
 // ImportEmail handles one RFC 5322 message as if a mailbox of the workspace had received it.
 func (s *Service) ImportEmail(ctx context.Context, workspaceID uuid.UUID, reader io.Reader) (ImportResult, error) {
-	content, err := io.ReadAll(io.LimitReader(reader, mailparse.MaximumSizeBytes+1))
+	message, err := readMessage(reader)
 	if err != nil {
 		return ImportResult{}, err
 	}
-	return s.importContent(ctx, content, source{workspaceID: workspaceID})
+	return s.importMessage(ctx, message, source{workspaceID: workspaceID})
 }
 
-func (s *Service) importContent(ctx context.Context, content []byte, origin source) (ImportResult, error) {
-	message, err := mailparse.Parse(content)
+func readMessage(reader io.Reader) (mailparse.Message, error) {
+	content, err := io.ReadAll(io.LimitReader(reader, mailparse.MaximumSizeBytes+1))
 	if err != nil {
-		return ImportResult{}, err
+		return mailparse.Message{}, err
 	}
+	return mailparse.Parse(content)
+}
+
+func (s *Service) importMessage(ctx context.Context, message mailparse.Message, origin source) (ImportResult, error) {
 	switch message.Kind {
 	case mailparse.KindBounce:
 		// A bounce never becomes a ticket, because it can quote a password reset link.

@@ -2,6 +2,7 @@ package mailbox_test
 
 import (
 	"fmt"
+	"io"
 	"strings"
 	"testing"
 
@@ -47,6 +48,25 @@ func TestSameMessageIDTwiceIsOneMessage(t *testing.T) {
 	assert.Equal(t, mailbox.OutcomeDuplicate, result.Outcome)
 	assert.Len(t, h.listTickets(), 1)
 	assert.Len(t, h.listMessages(ticket), 1)
+}
+
+func TestBatchImportJoinsEachReplyToTheEmailBeforeIt(t *testing.T) {
+	t.Parallel()
+	h := startHelpdesk(t)
+	var contents []string
+	for index := range 20 {
+		contents = append(contents, fmt.Sprintf("From: %d@customer.example\nMessage-ID: <%d@id.example>\nIn-Reply-To: <%d@id.example>\n\nHello", index, index, index-2))
+	}
+
+	_, err := h.Mailboxes.ImportEmails(t.Context(), h.workspace.ID, contents, func(content string) (io.ReadCloser, error) {
+		return io.NopCloser(strings.NewReader(content)), nil
+	})
+
+	require.NoError(t, err)
+	tickets := h.listTickets()
+	require.Len(t, tickets, 2)
+	assert.Len(t, h.listMessages(tickets[0]), 10)
+	assert.Len(t, h.listMessages(tickets[1]), 10)
 }
 
 func TestSubjectOrTicketNumberDoesNotJoinATicket(t *testing.T) {

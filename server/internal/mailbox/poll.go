@@ -98,8 +98,9 @@ func (s *Service) importIMAPMessage(ctx context.Context, session *imapSession, m
 	saveProgress := func(ctx context.Context) error {
 		return s.queries.SaveProgress(ctx, store.SaveProgressParams{ID: mailbox.ID, UIDValidity: session.uidValidity, UID: int64(uid)})
 	}
-	_, err = s.importContent(ctx, content, source{workspaceID: mailbox.WorkspaceID, mailbox: &mailbox, saveProgress: saveProgress})
-	if !errors.Is(err, mailparse.ErrInvalidMessage) {
+	message, err := mailparse.Parse(content)
+	if err == nil {
+		_, err = s.importMessage(ctx, message, source{workspaceID: mailbox.WorkspaceID, mailbox: &mailbox, saveProgress: saveProgress})
 		return err
 	}
 	s.Logger.WarnContext(ctx, "skip message that cannot be parsed", "mailboxId", mailbox.ID, "uid", uid)
