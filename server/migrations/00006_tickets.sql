@@ -39,13 +39,16 @@ CREATE TABLE customers (
   phone text,
   sort_name text COLLATE "C" NOT NULL GENERATED ALWAYS AS (btrim(left(normalize_search_text(name), 100))) STORED,
   search_text text NOT NULL
-    GENERATED ALWAYS AS (normalize_search_text(' ' || name || ' ' || email || ' ' || coalesce(organization, ''))) STORED,
-  CONSTRAINT customers_email_key UNIQUE (workspace_id, email),
-  UNIQUE (id, workspace_id),
-  UNIQUE (id, workspace_id, name)
+    GENERATED ALWAYS AS (normalize_search_text(' ' || name || ' ' || email || ' ' || coalesce(organization, ''))) STORED
 );
 CREATE INDEX customers_list_index ON customers (workspace_id, sort_name, id);
 CREATE INDEX customers_search_index ON customers USING gin (workspace_id, search_text gin_trgm_ops) WITH (fastupdate = off);
+-- The keys come last. Until a table has statistics, every index that starts with workspace_id looks equally
+-- cheap for a single-row lookup, and the planner takes the newest.
+ALTER TABLE customers
+  ADD CONSTRAINT customers_email_key UNIQUE (workspace_id, email),
+  ADD UNIQUE (id, workspace_id, name),
+  ADD UNIQUE (id, workspace_id);
 
 CREATE TABLE ticket_numbers (
   workspace_id uuid PRIMARY KEY REFERENCES workspaces ON DELETE CASCADE,
@@ -83,14 +86,11 @@ CREATE TABLE tickets (
   -- Normalization expands ligatures, and an index entry holds at most 2,704 bytes.
   search_text text NOT NULL
     GENERATED ALWAYS AS (left(normalize_search_text(' ' || number::text || ' ' || requester_name || ' ' || subject), 640)) STORED,
-  UNIQUE (id, workspace_id),
-  UNIQUE (number, workspace_id),
   CONSTRAINT tickets_group_fkey FOREIGN KEY (workspace_id, group_id)
     REFERENCES groups (workspace_id, id) ON DELETE SET NULL (group_id),
   CONSTRAINT tickets_assignee_fkey FOREIGN KEY (workspace_id, assignee_id)
     REFERENCES memberships (workspace_id, user_id) ON DELETE SET NULL (assignee_id),
-  FOREIGN KEY (requester_id, workspace_id, requester_name) REFERENCES customers (id, workspace_id, name) ON UPDATE CASCADE,
-  FOREIGN KEY (follow_up_of_id, workspace_id) REFERENCES tickets (id, workspace_id)
+  FOREIGN KEY (requester_id, workspace_id, requester_name) REFERENCES customers (id, workspace_id, name) ON UPDATE CASCADE
 ) WITH (fillfactor = 90);
 -- The included columns let a search scan the leading rows of a list without reading the table.
 CREATE INDEX tickets_list_index ON tickets (workspace_id, is_unresolved, updated_at, number) INCLUDE (id, search_text);
@@ -104,6 +104,11 @@ CREATE INDEX tickets_sla_index ON tickets (sla_due_at) WHERE sla_due_at IS NOT N
 CREATE INDEX tickets_solved_index ON tickets (solved_at) WHERE status = 'solved';
 CREATE INDEX tickets_follow_up_index ON tickets (follow_up_of_id) WHERE follow_up_of_id IS NOT NULL;
 CREATE UNIQUE INDEX tickets_idempotency_key ON tickets (idempotency_key, workspace_id) WHERE idempotency_key IS NOT NULL;
+-- The keys come last, as for customers.
+ALTER TABLE tickets
+  ADD UNIQUE (number, workspace_id),
+  ADD UNIQUE (id, workspace_id),
+  ADD FOREIGN KEY (follow_up_of_id, workspace_id) REFERENCES tickets (id, workspace_id);
 
 -- Maintained by a trigger, so that the inbox never counts rows.
 CREATE TABLE ticket_counts (
