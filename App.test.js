@@ -16,6 +16,9 @@ const memberships = [MEMBERSHIP, SECOND_MEMBERSHIP];
 const waitForRoute = (name) => waitFor(() => expect(getCurrentRoute().name).toBe(name));
 const countMembershipRequests = () => fakeApi.getRequests('GET /me/memberships').length;
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 describe('cold start', () => {
   test('opens Sign in without a stored session', async () => {
     await renderApp({ isSignedIn: false });
