@@ -49,6 +49,7 @@ export default function NotificationRow({ notification }) {
           variant="secondary"
           weight="medium"
           color={isRead ? 'secondaryText' : 'text'}
+          direction={notification.ticketId && 'content'}
           numberOfLines={excerpt ? 1 : 2}
         >
           {summary}
