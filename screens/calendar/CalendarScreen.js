@@ -14,7 +14,7 @@ import WeekStrip from './WeekStrip';
 
 export default function CalendarScreen({ navigation, route }) {
   const { t } = useTranslation('calendar');
-  const { formatDate, formatDay, formatLongDate, formatWeekday } = useFormatters();
+  const { formatDate, formatDay, formatWeekdayDate, formatWeekday } = useFormatters();
   const joinDetails = useJoinDetails();
   const isOffline = useIsOffline();
   const [isPickingDate, setIsPickingDate] = useState(false);
@@ -32,7 +32,7 @@ export default function CalendarScreen({ navigation, route }) {
       variant="large"
       title={hasRelativeName ? formatDay(selectedDay, timeZone) : formatDate(selectedDay)}
       subtitle={joinDetails([
-        hasRelativeName ? formatLongDate(selectedDay) : formatWeekday(getWeekday(selectedDay)),
+        hasRelativeName ? formatWeekdayDate(selectedDay) : formatWeekday(getWeekday(selectedDay)),
         meetingCount > 0 && t('meetingCount', { count: meetingCount }),
       ])}
       actions={

@@ -76,11 +76,12 @@ export default function WeekStrip({ week, onSelectDay }) {
 const createStyles = ({ colors }) =>
   StyleSheet.create({
     // Seven 44 pt days need 308 pt of a 320 pt screen.
-    strip: { marginTop: -SPACING.md, marginBottom: -SPACING.xs, marginHorizontal: -10 },
+    strip: { marginVertical: -SPACING.xs, marginHorizontal: -10 },
     toolbar: {
       flexDirection: 'row',
       alignItems: 'center',
       gap: SPACING.cardGap,
+      marginTop: -SPACING.sm,
       paddingHorizontal: 10,
     },
     month: { flex: 1 },
