@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
 import { ApiError } from '../api/ApiError';
+import { listMembers } from '../api/directory';
 import { createMessage } from '../api/messages';
 import { useServices } from '../context/ServicesProvider';
 import { getDraft, selectDraft, updateDraft, useDraftStore } from '../store/draftStore';
@@ -11,6 +12,15 @@ import { useRefetchWithoutSocket } from './useRefetchWithoutSocket';
 import { useSettleDraft } from './useSettleDraft';
 import { useThreadCache } from './useThreadCache';
 import { useUploadDraftFile } from './useUploadDraftFile';
+
+// The server refuses the id of a teammate who was removed after the draft was written.
+async function listMentionedMemberIds({ isInternal, mentionedUserIds }) {
+  if (!isInternal || mentionedUserIds.length === 0) {
+    return [];
+  }
+  const memberIds = (await listMembers()).map(({ userId }) => userId);
+  return mentionedUserIds.filter((userId) => memberIds.includes(userId));
+}
 
 /**
  * Sends a ticket's draft. The draft keeps its content and its idempotency key until the app has
@@ -51,7 +61,7 @@ export function useSendMessage(ticketId, { seenMessageId, onSent, onUnseenMessag
         body: normalizeBody(draft.body),
         isInternal: draft.isInternal,
         attachmentIds: files.map(({ attachmentId }) => attachmentId),
-        mentionedUserIds: draft.isInternal ? draft.mentionedUserIds : [],
+        mentionedUserIds: await listMentionedMemberIds(draft),
         ticketChanges: draft.ticketChanges,
         lastSeenMessageId: seenMessageId,
         idempotencyKey: draft.idempotencyKey,

@@ -107,6 +107,16 @@ describe('mentions', () => {
     });
   });
 
+  test('a note that names a removed teammate is sent without their id', async () => {
+    await pressControl('Note', 'tab');
+    typeText('@pri');
+    await pressControl(/Priya Nair/);
+
+    fakeApi.on('GET /members', createPage([]));
+
+    expect(await pressSend()).toMatchObject({ body: '@Priya Nair', mentionedUserIds: [] });
+  });
+
   test('a public reply has no teammate picker', () => {
     typeText('@');
 
