@@ -14,12 +14,12 @@ import (
 	"github.com/covedesk/covedesk/server/internal/attachment"
 )
 
-func requireErrorCode(t *testing.T, err error, expectedCode string) *apperror.Error {
+func requireErrorCode(t *testing.T, err error, expectedCode string) (details map[string]any) {
 	t.Helper()
 	var refusal *apperror.Error
 	require.ErrorAs(t, err, &refusal)
 	require.Equal(t, expectedCode, refusal.Code)
-	return refusal
+	return refusal.Details
 }
 
 func TestClaimKeepsOrderOfIDs(t *testing.T) {
@@ -81,7 +81,7 @@ func TestClaimListsExpiredUploadsForAppToUploadAgain(t *testing.T) {
 
 	_, err := f.claimFiles(f.agent, expired.ID, f.uploadFile("new.pdf", pdfContent).ID)
 
-	assert.Equal(t, []uuid.UUID{expired.ID}, requireErrorCode(t, err, attachment.CodeUnavailable).Details["attachmentIds"])
+	assert.Equal(t, []uuid.UUID{expired.ID}, requireErrorCode(t, err, attachment.CodeUnavailable)["attachmentIds"])
 }
 
 func TestPruneDeletesOnlyExpiredUnclaimedUploads(t *testing.T) {
