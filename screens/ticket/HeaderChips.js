@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import Button from '../../components/Button';
 import Chip from '../../components/Chip';
@@ -21,18 +21,20 @@ export default function HeaderChips({ ticket, onPress }) {
 
   return (
     <View style={styles.row}>
-      <Touchable
-        accessibilityHint={t('properties.title')}
-        hitSlop={SPACING.cardGap}
-        onPress={onPress}
-        style={styles.chips}
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        style={[styles.scrollArea, !canTake && styles.fullWidth]}
       >
-        <StatusChip status={ticket.status} />
-        <PriorityChip priority={ticket.priority} />
-        {!canTake && <Chip icon="person-outline" label={assigneeLabel} />}
-        {ticket.groupName && <Chip icon="people-outline" label={ticket.groupName} />}
-        <SlaLabel ticket={ticket} />
-      </Touchable>
+        <Touchable accessibilityHint={t('properties.title')} onPress={onPress} style={styles.chips}>
+          <StatusChip status={ticket.status} />
+          <PriorityChip priority={ticket.priority} />
+          <SlaLabel ticket={ticket} />
+          {!canTake && <Chip icon="person-outline" label={assigneeLabel} />}
+          {ticket.groupName && <Chip icon="people-outline" label={ticket.groupName} />}
+        </Touchable>
+      </ScrollView>
       {canTake && (
         <Button
           variant="header"
@@ -47,5 +49,13 @@ export default function HeaderChips({ ticket, onPress }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  // The margins let the chips scroll to the screen's edges, and give them a 44 pt touch target.
+  scrollArea: { marginStart: -SPACING.screen, marginVertical: -SPACING.cardGap },
+  fullWidth: { marginEnd: -SPACING.screen },
+  chips: {
+    flexDirection: 'row',
+    gap: 6,
+    paddingVertical: SPACING.cardGap,
+    paddingHorizontal: SPACING.screen,
+  },
 });

@@ -1,3 +1,4 @@
+import truncate from 'lodash/truncate';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +12,9 @@ import { useTicket } from '../../hooks/useTicket';
 import Conversation from './Conversation';
 import HeaderChips from './HeaderChips';
 import PropertiesSheet from './properties/PropertiesSheet';
+
+// A longer name would push the ticket number out of the subtitle.
+const MAX_NAME_LENGTH = 22;
 
 export default function TicketScreen({ navigation, route }) {
   const { ticketId } = route.params;
@@ -29,6 +33,7 @@ export default function TicketScreen({ navigation, route }) {
     );
   }
 
+  const requesterName = truncate(ticket.requester.name, { length: MAX_NAME_LENGTH, omission: '…' });
   const openCustomer = () => navigation.navigate('Customer', { customerId: ticket.requesterId });
   const openProperties = () => setIsPropertiesOpen(true);
 
@@ -36,7 +41,7 @@ export default function TicketScreen({ navigation, route }) {
     <ThreadScreen
       title={ticket.subject}
       titleDirection="content"
-      subtitle={joinDetails([ticket.requester.name, `#${ticket.number}`])}
+      subtitle={joinDetails([requesterName, `#${ticket.number}`])}
       titleHint={t('openCustomer')}
       onTitlePress={openCustomer}
       actions={
