@@ -1,4 +1,5 @@
 import { waitForPasswordLink } from '../support/auth';
+import { SERVER_URL } from '../support/environment';
 import { waitForEmail } from '../support/server';
 import { getAppLanguage } from '../support/translations';
 
@@ -34,4 +35,5 @@ export default [
   { name: 'invalid', show: (scene) => submitPassword(scene, 'password123', 'alert') },
   { name: 'saved', show: savePassword },
   { name: 'link-used', show: async (scene) => scene.page.goto(await savePassword(scene)) },
+  { name: 'link-invalid', show: ({ page }) => page.goto(`${SERVER_URL}/password?token=A`) },
 ].map((scene) => ({ ...scene, isIsolated: true }));

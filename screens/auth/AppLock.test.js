@@ -159,7 +159,7 @@ describe('unlocking', () => {
   test('has Sign out, with its warning, as the alternative', async () => {
     await renderAppLock({ isColdStart: true });
     await pressButton('Sign out');
-    expect(screen.getByText(/^Saved tickets will be removed/)).toBeOnTheScreen();
+    expect(screen.getByText(/^This device will stop getting notifications/)).toBeOnTheScreen();
 
     await pressButton('Sign out');
 

@@ -6,6 +6,7 @@ import FormSubmit from '../../components/auth/FormSubmit';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
+import Text from '../../components/Text';
 import { RESET_RESEND_DELAY_SECONDS } from '../../constants/auth';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useCredentialForm } from '../../hooks/useCredentialForm';
@@ -31,13 +32,6 @@ export default function ForgotPasswordScreen({ navigation, route }) {
   const isSent = useWatch({ control: form.control, name: 'email' }).trim() === recipient;
   const isResendDelayed = isSent && resendDelay.isRunning;
 
-  function getSubmitLabel() {
-    if (isResendDelayed) {
-      return t('reset.resendIn', { time: formatCountdown(resendDelay.remainingMs) });
-    }
-    return isSent ? t('reset.resend') : t('reset.submit');
-  }
-
   return (
     <Screen
       variant="hero"
@@ -60,9 +54,14 @@ export default function ForgotPasswordScreen({ navigation, route }) {
       <FormSubmit
         form={form}
         variant={isSent ? 'secondary' : 'primary'}
-        label={getSubmitLabel()}
+        label={isSent ? t('reset.resend') : t('reset.submit')}
         isDisabled={isResendDelayed}
       />
+      {isResendDelayed && (
+        <Text variant="secondary" color="secondaryText" align="center">
+          {t('reset.resendIn', { time: formatCountdown(resendDelay.remainingMs) })}
+        </Text>
+      )}
     </Screen>
   );
 }

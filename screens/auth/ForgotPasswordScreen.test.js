@@ -29,7 +29,8 @@ test('requests a link for the prefilled address', async () => {
 
 test('allows a resend after 60 seconds', async () => {
   await sendResetLink();
-  expect(screen.getByRole('button', { name: 'Send again in 1:00' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Send again' })).toBeDisabled();
+  expect(screen.getByText('You can send it again in 1:00.')).toBeOnTheScreen();
 
   act(() => jest.advanceTimersByTime(60_000));
 

@@ -34,7 +34,7 @@ export default function SignInScreen({ navigation, route }) {
     <Screen
       variant="hero"
       title={appConfig.expo.name}
-      subtitle={t('signIn.tagline')}
+      subtitle={serverUrl ? t('signIn.tagline') : t('server.firstRun')}
       footer={<SignInFooter serverUrl={serverUrl} />}
     >
       <SignInReasonNotice reason={route.params?.reason ?? endReason} />

@@ -3,6 +3,14 @@ input[readonly] {
   color: var(--secondary-text);
 }
 
+#password:focus-visible {
+  outline-offset: -1px;
+}
+
+#password[aria-invalid='true'] {
+  outline-color: var(--error-text);
+}
+
 [dir='rtl'] input {
   text-align: right;
 }
