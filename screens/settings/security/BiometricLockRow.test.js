@@ -7,6 +7,9 @@ import { pressButton } from '../../../test/forms';
 import { renderWithProviders } from '../../../test/render';
 import BiometricLockRow from './BiometricLockRow';
 
+// With real timers, a toast's animation updates the tree outside act.
+jest.useFakeTimers();
+
 function renderRow(biometricsSettings) {
   const services = createFakeServices();
   Object.assign(services.biometrics, biometricsSettings);

@@ -5,6 +5,9 @@ import { submitForm } from '../../../test/forms';
 import { getCurrentRoute, renderScreen } from '../../../test/render';
 import ChangePasswordScreen from './ChangePasswordScreen';
 
+// With real timers, a toast's animation updates the tree outside act.
+jest.useFakeTimers();
+
 const ROUTE = 'POST /me/password';
 
 function changePassword() {

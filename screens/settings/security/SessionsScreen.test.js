@@ -5,6 +5,9 @@ import { pressButton } from '../../../test/forms';
 import { renderScreen, setOffline } from '../../../test/render';
 import SessionsScreen from './SessionsScreen';
 
+// With real timers, a toast's animation updates the tree outside act.
+jest.useFakeTimers();
+
 function createSession(id, deviceName, platform, idleMinutes) {
   const lastSeenAt = new Date(Date.now() - idleMinutes * 60_000).toISOString();
   return { id, deviceName, platform, lastSeenAt, isCurrent: id === 'current' };

@@ -5,6 +5,9 @@ import { pressButton, submitForm } from '../../../test/forms';
 import { getCurrentRoute, renderScreen } from '../../../test/render';
 import TwoFactorScreen from './TwoFactorScreen';
 
+// With real timers, a toast's animation updates the tree outside act.
+jest.useFakeTimers();
+
 const PROOF_FIELDS = { Password: 'walnut ferry orbit', 'Authenticator or recovery code': '123456' };
 const ENABLED_STATUS = { isEnabled: true, recoveryCodeCount: 10 };
 const DISABLED_STATUS = { isEnabled: false, recoveryCodeCount: 0 };

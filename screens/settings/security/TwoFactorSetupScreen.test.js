@@ -7,6 +7,9 @@ import { getCurrentRoute, renderScreen } from '../../../test/render';
 import RecoveryCodesScreen from './RecoveryCodesScreen';
 import TwoFactorSetupScreen from './TwoFactorSetupScreen';
 
+// With real timers, a toast's animation updates the tree outside act.
+jest.useFakeTimers();
+
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
 const SECRET = 'GEZDGNBVGY3TQOJQGEZDGNBVGY3TQOJQ';
