@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../constants/tokens';
 import { useStyles } from '../context/ThemeProvider';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import Icon from './Icon';
 import IconButton from './IconButton';
 import TextInput from './TextInput';
@@ -19,6 +20,7 @@ export default function SearchField({
 }) {
   const { t } = useTranslation('common');
   const styles = useStyles(createStyles);
+  const hasSmallPlaceholder = useIsNarrowWindow() && value === '';
 
   return (
     <View style={[styles.field, styles[variant], style]}>
@@ -33,7 +35,7 @@ export default function SearchField({
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAX_QUERY_LENGTH}
-        style={styles.input}
+        style={[styles.input, hasSmallPlaceholder && styles.smallPlaceholder]}
         {...inputProps}
       />
       {value !== '' && (
@@ -58,5 +60,6 @@ const createStyles = ({ colors }) =>
     },
     header: { backgroundColor: colors.surface },
     surface: { backgroundColor: colors.controlFill },
+    smallPlaceholder: { fontSize: 13 },
     input: { flex: 1, marginHorizontal: SPACING.sm },
   });

@@ -31,7 +31,7 @@ export default function SelectRow({ label, hint, query, options, value, onChange
             <Text
               weight="semibold"
               direction="content"
-              numberOfLines={1}
+              numberOfLines={2}
               style={styles.selectionLabel}
             >
               {selectedOption?.label}

@@ -17,6 +17,7 @@ const ACTION_WIDTH = 84;
  *
  * @param {object} props
  * @param {{name: string, label: string, icon: string, tone: string, onPress: () => void}[]} props.actions
+ * @param {(isOpen: boolean) => import('react').ReactNode} props.children
  */
 export default function SwipeActions({ actions, children }) {
   const { tones } = useTheme();
@@ -49,7 +50,7 @@ export default function SwipeActions({ actions, children }) {
       )}
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <Animated.View style={rowStyle}>
-          {children}
+          {children(isOpen)}
           {isOpen && (
             <Pressable
               accessible={false}

@@ -44,8 +44,13 @@ export function useSwipeReveal(revealWidth) {
     .onEnd(({ velocityX }) => {
       const staysOpen =
         offset.get() + directionSign * velocityX * MOMENTUM_SECONDS > revealWidth / 2;
-      offset.set(withTiming(staysOpen ? revealWidth : 0, TIMING));
-      scheduleOnRN(setOpenRowId, staysOpen ? rowId : null);
+      offset.set(
+        withTiming(staysOpen ? revealWidth : 0, TIMING, (isFinished) => {
+          if (isFinished && !staysOpen) {
+            scheduleOnRN(setOpenRowId, null);
+          }
+        }),
+      );
     });
 
   return { isOpen, gesture, rowStyle, closeRow: () => setOpenRowId(null) };

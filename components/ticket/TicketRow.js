@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/tokens';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useJoinDetails } from '../../hooks/useJoinDetails';
 import { useNow } from '../../hooks/useNow';
 import { useSlaText } from '../../hooks/useSlaText';
@@ -20,7 +21,7 @@ export default function TicketRow({ ticket, hasDraft, ...cardProps }) {
   const navigation = useNavigation();
   const { formatRelativeTime, formatShortRelativeTime } = useFormatters();
   const joinDetails = useJoinDetails();
-  const lineCount = Math.ceil(useWindowDimensions().fontScale);
+  const lineCount = useIsNarrowWindow() ? 2 : 1;
   const now = useNow();
   const slaText = useSlaText(ticket, now);
   const details = [ticket.requester.name, `#${ticket.number}`];

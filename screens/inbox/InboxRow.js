@@ -16,12 +16,15 @@ function InboxRow({ ticket }) {
 
   return (
     <SwipeActions actions={actions}>
-      <TicketRow
-        ticket={ticket}
-        hasDraft={hasDraft}
-        accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
-        onAccessibilityAction={runAccessibilityAction}
-      />
+      {(isOpen) => (
+        <TicketRow
+          disabled={isOpen}
+          ticket={ticket}
+          hasDraft={hasDraft}
+          accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
+          onAccessibilityAction={runAccessibilityAction}
+        />
+      )}
     </SwipeActions>
   );
 }
