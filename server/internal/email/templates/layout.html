@@ -3,6 +3,7 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>{{.Subject}}</title>
   </head>
   <body>
     <div dir="{{.Direction}}" style="max-width: 600px; padding: 8px; font-family: -apple-system, 'Segoe UI', Roboto, Arial, sans-serif; font-size: 16px; line-height: 1.5; color: #14253a">
