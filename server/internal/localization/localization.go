@@ -21,7 +21,7 @@ var (
 	matcher = language.NewMatcher(bundle.LanguageTags())
 )
 
-// Values holds the template values of a message. The key "Count" also selects the plural form.
+// Values holds the template values of a message.
 type Values map[string]any
 
 func loadBundle() *i18n.Bundle {
@@ -38,11 +38,7 @@ func loadBundle() *i18n.Bundle {
 // Translate returns the message in locale, in English if it has no translation, or else messageID.
 // The result is plain text: escape it before placing it in HTML.
 func Translate(locale api.Locale, messageID string, values Values) string {
-	text, _ := i18n.NewLocalizer(bundle, string(locale)).Localize(&i18n.LocalizeConfig{
-		MessageID:    messageID,
-		TemplateData: values,
-		PluralCount:  values["Count"],
-	})
+	text, _ := i18n.NewLocalizer(bundle, string(locale)).Localize(&i18n.LocalizeConfig{MessageID: messageID, TemplateData: values})
 	if text == "" {
 		return messageID
 	}
