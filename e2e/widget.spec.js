@@ -1,6 +1,8 @@
 import { controlSockets, getDemoSiteUrl, greetVisitor } from './support/chat';
 import { expect, test } from './support/fixtures';
 
+const PRESENCE_TIMEOUT_MS = 60_000;
+
 const getLauncher = (page) => page.getByRole('button', { name: 'Chat with us' });
 const getInput = (page) => page.getByRole('textbox', { name: 'Message' });
 
@@ -139,6 +141,20 @@ test('delivers a message once after its connection returns', async ({
   await expect(page.getByText('You’re in the queue.')).toBeVisible();
   const { items } = await createApi(workspace.agent).get('/chats');
   expect(items).toMatchObject([{ unreadCount: 1, lastMessage: { excerpt: 'Anyone there?' } }]);
+});
+
+test('sends a heartbeat from a page that is left alone', async ({ page, workspace }) => {
+  test.slow();
+  const webSocketOpened = page.waitForEvent('websocket');
+  await page.goto(getDemoSiteUrl(workspace, '/pricing'));
+  const webSocket = await webSocketOpened;
+
+  const frame = await webSocket.waitForEvent('framesent', {
+    predicate: ({ payload }) => payload.includes('visitor:heartbeat'),
+    timeout: PRESENCE_TIMEOUT_MS,
+  });
+
+  expect(frame.payload).toContain('/dev/site/pricing"');
 });
 
 test.describe('in an Arabic browser', () => {

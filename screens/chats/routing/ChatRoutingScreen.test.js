@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { createErrorResponse, fakeApi } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/render';
@@ -32,11 +33,22 @@ async function pressControl(role, name) {
   fireEvent.press(await screen.findByRole(role, { name }));
 }
 
+async function pickOpeningTime(time) {
+  await pressControl('button', /Opens/);
+  fireEvent.changeText(await screen.findByLabelText('HH:mm'), time);
+  if (Platform.OS === 'ios') {
+    await pressControl('button', 'Done');
+  }
+}
+
 function expectSavedChanges(changes) {
   return waitFor(() =>
     expect(fakeApi.getRequests('PATCH /chat-routing')[0]?.body).toEqual(changes),
   );
 }
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
 
 test('shows open, overnight and closed days', async () => {
   await renderRouting();
@@ -66,6 +78,38 @@ test("copies a day's hours to every open day", async () => {
   await expectSavedChanges({
     workingHours: { monday: ['09:00', '17:00'], friday: ['09:00', '17:00'] },
   });
+});
+
+test('saves a picked opening time', async () => {
+  await renderRouting();
+  await pressControl('button', /Monday/);
+
+  await pickOpeningTime('08:30');
+  await pressControl('button', 'Save');
+
+  await expectSavedChanges({
+    workingHours: { ...ROUTING.workingHours, monday: ['08:30', '17:00'] },
+  });
+});
+
+test('refuses equal opening and closing times', async () => {
+  await renderRouting();
+  await pressControl('button', /Monday/);
+
+  await pickOpeningTime('17:00');
+
+  expect(await screen.findByText('Choose two different times, or All day.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+test('saves a picked timezone', async () => {
+  await renderRouting();
+  await pressControl('button', /Timezone/);
+
+  fireEvent.changeText(await screen.findByPlaceholderText(/Search/), 'tokyo');
+  await pressControl('radio', /Tokyo/);
+
+  await expectSavedChanges({ timezone: 'Asia/Tokyo' });
 });
 
 test("raises an agent's cap", async () => {
