@@ -99,19 +99,18 @@ func TestHeartbeatOnTheSamePageIsNotPublished(t *testing.T) {
 	assert.Len(t, testserver.WaitForEvent[api.VisitorUpdate](adminSocket, "visitor:update").Visitors, 1)
 }
 
-func TestLargeBatchIsTruncated(t *testing.T) {
+func TestLargeBatchHoldsOnlyTheCount(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	adminSocket := f.admin.Connect()
-	for range 101 {
+	for range 21 {
 		f.ConnectVisitor()
 	}
 
 	require.NoError(t, f.Chats.PublishVisitorUpdates(t.Context()))
 
 	update := testserver.WaitForEvent[api.VisitorUpdate](adminSocket, "visitor:update")
-	assert.Len(t, update.Visitors, 100)
-	assert.True(t, update.IsTruncated)
+	assert.Equal(t, api.VisitorUpdate{Visitors: []api.Visitor{}, VisitorCount: 21, IsTruncated: true}, update)
 }
 
 func TestVisitorListHasPagesOfFifty(t *testing.T) {

@@ -15,7 +15,7 @@ import (
 
 const (
 	visitorPageSize         = 50
-	maximumVisitorBatchSize = 100
+	maximumVisitorBatchSize = 20
 )
 
 type visitorCursor struct {
@@ -46,16 +46,18 @@ func (s *Service) ListVisitors(ctx context.Context, workspaceID uuid.UUID, encod
 }
 
 // PublishVisitorUpdates sends each workspace one event with the visitors who changed since the last call.
+// A large batch holds only the count: every phone receives it, and those that show the list refetch.
 func (s *Service) PublishVisitorUpdates(ctx context.Context) error {
 	batches, err := s.queries.ClaimChangedVisitors(ctx)
 	if err != nil {
 		return fmt.Errorf("claim changed visitors: %w", err)
 	}
 	for _, batch := range batches {
-		visitorIDs := batch.VisitorIds[:min(len(batch.VisitorIds), maximumVisitorBatchSize)]
-		update := api.VisitorUpdate{IsTruncated: len(visitorIDs) < len(batch.VisitorIds)}
-		if update.Visitors, err = s.loadVisitors(ctx, visitorIDs); err != nil {
-			return err
+		update := api.VisitorUpdate{Visitors: []api.Visitor{}, IsTruncated: len(batch.VisitorIds) > maximumVisitorBatchSize}
+		if !update.IsTruncated {
+			if update.Visitors, err = s.loadVisitors(ctx, batch.VisitorIds); err != nil {
+				return err
+			}
 		}
 		if update.VisitorCount, err = s.queries.CountPresentVisitors(ctx, batch.WorkspaceID); err != nil {
 			return fmt.Errorf("count visitors of workspace %s: %w", batch.WorkspaceID, err)
