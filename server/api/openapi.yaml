@@ -1370,14 +1370,14 @@ components:
       properties:
         visitors:
           type: array
-          maxItems: 100
+          maxItems: 20
           items:
             $ref: '#/components/schemas/Visitor'
         visitorCount:
           type: integer
         isTruncated:
           type: boolean
-          description: More visitors changed than are listed.
+          description: Too many visitors changed to list them.
     VisitorHandshake:
       type: object
       description: The `auth` of a connection to the `/visitor` namespace.

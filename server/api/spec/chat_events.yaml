@@ -24,9 +24,9 @@ components:
       description: The payload of `visitor:update`, which holds one second of changes.
       required: [visitors, visitorCount, isTruncated]
       properties:
-        visitors: { type: array, maxItems: 100, items: { $ref: '#/components/schemas/Visitor' } }
+        visitors: { type: array, maxItems: 20, items: { $ref: '#/components/schemas/Visitor' } }
         visitorCount: { type: integer }
-        isTruncated: { type: boolean, description: More visitors changed than are listed. }
+        isTruncated: { type: boolean, description: Too many visitors changed to list them. }
     VisitorHandshake:
       type: object
       description: The `auth` of a connection to the `/visitor` namespace.

@@ -54,6 +54,12 @@
   text-decoration: underline;
 }
 
+/* The touch target overlaps the text around it, so an outline would cross that text. */
+.link:focus-visible {
+  outline: none;
+  text-decoration-thickness: 3px;
+}
+
 .notice,
 .contact-saved {
   padding: 10px 14px;
