@@ -61,6 +61,19 @@ func TestConnectingDoesNotImportOldMail(t *testing.T) {
 	assert.Empty(t, h.listTickets())
 }
 
+func TestConnectingAnAddedAddressDoesNotImportOldMail(t *testing.T) {
+	t.Parallel()
+	h := startHelpdesk(t)
+	h.saveMailbox(mailbox.Settings{Address: "billing@northwind.example"})
+	billing := h.StartIMAPServer("billing")
+	billing.Deliver(readFixture(t, "gmail-new"))
+
+	h.saveMailbox(mailbox.Settings{Address: "billing@northwind.example", IMAP: &billing.Settings})
+	h.pollMailboxes()
+
+	assert.Empty(t, h.listTickets())
+}
+
 func TestConnectingAgainKeepsUnhandledMail(t *testing.T) {
 	t.Parallel()
 	h := startHelpdesk(t)

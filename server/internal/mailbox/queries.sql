@@ -1,5 +1,6 @@
 -- name: SaveMailbox :execrows
 -- Saving an address again keeps its progress. Another IMAP mailbox has other UIDs, so it resets uid_validity.
+-- An address that had no IMAP mailbox starts at the newest message, like a new one.
 INSERT INTO mailboxes (
   id, workspace_id, address, default_group_id, imap_host, imap_port, imap_security, imap_username,
   encrypted_imap_password, imap_mailbox_name, uid_validity, last_uid, synchronized_at
@@ -9,7 +10,10 @@ SET default_group_id = excluded.default_group_id, imap_host = excluded.imap_host
   imap_security = excluded.imap_security, imap_username = excluded.imap_username,
   encrypted_imap_password = excluded.encrypted_imap_password, imap_mailbox_name = excluded.imap_mailbox_name,
   connection_error = '',
+  last_uid = CASE WHEN mailboxes.imap_host = '' THEN excluded.last_uid ELSE mailboxes.last_uid END,
+  synchronized_at = CASE WHEN mailboxes.imap_host = '' THEN excluded.synchronized_at ELSE mailboxes.synchronized_at END,
   uid_validity = CASE
+    WHEN mailboxes.imap_host = '' THEN excluded.uid_validity
     WHEN (mailboxes.imap_host, mailboxes.imap_username, mailboxes.imap_mailbox_name)
       = (excluded.imap_host, excluded.imap_username, excluded.imap_mailbox_name) THEN mailboxes.uid_validity
     ELSE 0
