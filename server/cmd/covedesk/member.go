@@ -15,7 +15,7 @@ func (c *commandLine) newMemberCommand() *cobra.Command {
 		c.newMemberInviteCommand(),
 		c.bindWorkspaceAction(&cobra.Command{Use: "list", Short: "List members"}, listMembers),
 		c.bindWorkspaceAction(&cobra.Command{Use: "set-role EMAIL ROLE", Short: "Make a member an agent or an admin", Args: cobra.ExactArgs(2)}, setMemberRole),
-		c.bindWorkspaceAction(&cobra.Command{Use: "remove EMAIL", Short: "End a member's access and unassign their tickets", Args: cobra.ExactArgs(1)}, removeMember),
+		c.bindWorkspaceAction(&cobra.Command{Use: "remove EMAIL", Short: "End a member's access, unassign their tickets and cancel their future meetings", Args: cobra.ExactArgs(1)}, removeMember),
 	)
 }
 

@@ -14,22 +14,24 @@ import (
 
 // queueInvitation emails the booking's current state to its customer. It never includes the cancel reason.
 func (s *Service) queueInvitation(ctx context.Context, booking store.BookingDetail, agentName string) error {
-	team, err := s.workspaces.GetWorkspace(ctx, booking.WorkspaceID)
+	bookingWorkspace, err := s.workspaces.GetWorkspace(ctx, booking.WorkspaceID)
 	if err != nil {
 		return err
 	}
-	values := localization.Values{"Agent": agentName, "Workspace": team.Name, "Time": formatMeetingTime(team, booking)}
-	translate := func(key string) string { return localization.Translate(team.Locale, "bookings."+key, values) }
-	calendar, err := buildCalendar(booking, translate("eventTitle"), team.Name, s.Clock.Now())
+	values := localization.Values{"Agent": agentName, "Workspace": bookingWorkspace.Name, "Time": formatMeetingTime(bookingWorkspace, booking)}
+	translate := func(key string) string {
+		return localization.Translate(bookingWorkspace.Locale, "bookings."+key, values)
+	}
+	calendar, err := buildCalendar(booking, translate("eventTitle"), bookingWorkspace.Name, s.Clock.Now())
 	if err != nil {
 		return fmt.Errorf("encode invitation of booking %s: %w", booking.ID, err)
 	}
 	message := email.Message{
-		WorkspaceID: team.ID,
-		SenderName:  team.Name,
+		WorkspaceID: bookingWorkspace.ID,
+		SenderName:  bookingWorkspace.Name,
 		To:          booking.CustomerEmail,
 		ToName:      booking.CustomerName,
-		Locale:      team.Locale,
+		Locale:      bookingWorkspace.Locale,
 		Subject:     translate(booking.Status + ".subject"),
 		Heading:     translate(booking.Status + ".heading"),
 		Text:        translate(booking.Status + ".text"),
@@ -44,14 +46,14 @@ func (s *Service) queueInvitation(ctx context.Context, booking store.BookingDeta
 }
 
 // formatMeetingTime uses the workspace's timezone, because the customer's is unknown.
-func formatMeetingTime(team workspace.Workspace, booking store.BookingDetail) string {
-	start, end := booking.StartsAt.In(team.Schedule.Location), booking.EndsAt.In(team.Schedule.Location)
-	return localization.Translate(team.Locale, "bookings.time", localization.Values{
-		"Weekday":  localization.Translate(team.Locale, "bookings.weekdays."+schedule.FormatWeekday(start.Weekday()), nil),
-		"Month":    localization.Translate(team.Locale, "bookings.months."+strings.ToLower(start.Month().String()), nil),
+func formatMeetingTime(bookingWorkspace workspace.Workspace, booking store.BookingDetail) string {
+	start, end := booking.StartsAt.In(bookingWorkspace.Schedule.Location), booking.EndsAt.In(bookingWorkspace.Schedule.Location)
+	return localization.Translate(bookingWorkspace.Locale, "bookings.time", localization.Values{
+		"Weekday":  localization.Translate(bookingWorkspace.Locale, "bookings.weekdays."+schedule.FormatWeekday(start.Weekday()), nil),
+		"Month":    localization.Translate(bookingWorkspace.Locale, "bookings.months."+strings.ToLower(start.Month().String()), nil),
 		"Day":      start.Day(),
 		"Start":    start.Format("15:04"),
 		"End":      end.Format("15:04"),
-		"Timezone": strings.ReplaceAll(team.Timezone, "_", " ") + start.Format(", UTC-07:00"),
+		"Timezone": strings.ReplaceAll(bookingWorkspace.Timezone, "_", " ") + start.Format(", UTC-07:00"),
 	})
 }

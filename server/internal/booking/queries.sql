@@ -18,6 +18,9 @@ SELECT meeting_url FROM bookings WHERE workspace_id = @workspace_id AND agent_id
 -- name: ListBusyIntervals :many
 SELECT starts_at, ends_at FROM bookings WHERE agent_id = @agent_id AND starts_at > @starts_after AND status <> 'cancelled';
 
+-- name: ListFutureBookingIDs :many
+SELECT id FROM bookings WHERE workspace_id = @workspace_id AND agent_id = @agent_id AND starts_at > @now AND status <> 'cancelled';
+
 -- name: CreateBooking :one
 INSERT INTO bookings (workspace_id, agent_id, customer_id, starts_at, ends_at, meeting_url, organizer_address, idempotency_key, created_at)
 VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)

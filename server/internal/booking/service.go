@@ -4,7 +4,6 @@ package booking
 import (
 	"github.com/covedesk/covedesk/server/internal/auth"
 	"github.com/covedesk/covedesk/server/internal/booking/store"
-	"github.com/covedesk/covedesk/server/internal/customer"
 	"github.com/covedesk/covedesk/server/internal/email"
 	"github.com/covedesk/covedesk/server/internal/platform"
 	"github.com/covedesk/covedesk/server/internal/workspace"
@@ -16,11 +15,10 @@ type Service struct {
 	queries    *store.Queries
 	users      *auth.Service
 	workspaces *workspace.Service
-	customers  *customer.Service
 	emails     *email.Service
 }
 
 // NewService returns a Service.
-func NewService(dependencies *platform.Dependencies, users *auth.Service, workspaces *workspace.Service, customers *customer.Service, emails *email.Service) *Service {
-	return &Service{Dependencies: dependencies, queries: store.New(dependencies.DB), users: users, workspaces: workspaces, customers: customers, emails: emails}
+func NewService(dependencies *platform.Dependencies, users *auth.Service, workspaces *workspace.Service, emails *email.Service) *Service {
+	return &Service{Dependencies: dependencies, queries: store.New(dependencies.DB), users: users, workspaces: workspaces, emails: emails}
 }

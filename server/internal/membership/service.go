@@ -1,4 +1,4 @@
-// Package membership invites and removes members, which spans accounts, workspaces, tickets and chats.
+// Package membership invites and removes members, which spans accounts, workspaces, tickets, chats and bookings.
 package membership
 
 import (
@@ -10,6 +10,7 @@ import (
 	"github.com/covedesk/covedesk/server/api"
 	"github.com/covedesk/covedesk/server/internal/apperror"
 	"github.com/covedesk/covedesk/server/internal/auth"
+	"github.com/covedesk/covedesk/server/internal/booking"
 	"github.com/covedesk/covedesk/server/internal/chat"
 	"github.com/covedesk/covedesk/server/internal/database"
 	"github.com/covedesk/covedesk/server/internal/ticket"
@@ -23,6 +24,7 @@ type Service struct {
 	workspaces *workspace.Service
 	tickets    *ticket.Service
 	chats      *chat.Service
+	bookings   *booking.Service
 }
 
 // Invitation names the person to invite. DisplayName is used only for a new account.
@@ -33,8 +35,8 @@ type Invitation struct {
 }
 
 // NewService returns a Service.
-func NewService(db *database.DB, users *auth.Service, workspaces *workspace.Service, tickets *ticket.Service, chats *chat.Service) *Service {
-	return &Service{db: db, users: users, workspaces: workspaces, tickets: tickets, chats: chats}
+func NewService(db *database.DB, users *auth.Service, workspaces *workspace.Service, tickets *ticket.Service, chats *chat.Service, bookings *booking.Service) *Service {
+	return &Service{db: db, users: users, workspaces: workspaces, tickets: tickets, chats: chats, bookings: bookings}
 }
 
 // InviteMember adds a member and emails them. Repeating it sends the email again and keeps the role.
@@ -56,13 +58,17 @@ func (s *Service) InviteMember(ctx context.Context, target workspace.Workspace, 
 	})
 }
 
-// RemoveMember ends a member's access. Their unresolved tickets become unassigned and their chats return to the queue.
+// RemoveMember ends a member's access. Their unresolved tickets become unassigned, their chats return to
+// the queue and their future bookings are cancelled.
 func (s *Service) RemoveMember(ctx context.Context, workspaceID, userID uuid.UUID) error {
 	return s.db.RunInTransaction(ctx, func(ctx context.Context) error {
 		if err := s.chats.ReleaseMemberChats(ctx, workspaceID, userID); err != nil {
 			return err
 		}
 		if err := s.tickets.UnassignMemberTickets(ctx, workspaceID, userID); err != nil {
+			return err
+		}
+		if err := s.bookings.CancelMemberBookings(ctx, workspaceID, userID); err != nil {
 			return err
 		}
 		return s.workspaces.DeleteMembership(ctx, workspaceID, userID)
