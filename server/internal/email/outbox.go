@@ -63,6 +63,11 @@ func (s *Service) GetSenderAddress(ctx context.Context, workspaceID uuid.UUID, r
 	return address, err
 }
 
+// HasSupportAddress reports whether the workspace receives email.
+func (s *Service) HasSupportAddress(ctx context.Context, workspaceID uuid.UUID) (bool, error) {
+	return s.queries.HasSupportAddress(ctx, workspaceID)
+}
+
 // RecordBounce changes the workspace's email with the given Message-ID to StatusFailed.
 func (s *Service) RecordBounce(ctx context.Context, workspaceID uuid.UUID, messageID string) error {
 	return s.DB.RunInTransaction(ctx, func(ctx context.Context) error {

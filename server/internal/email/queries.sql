@@ -8,6 +8,9 @@ ORDER BY EXISTS (
 ) DESC, id
 LIMIT 1;
 
+-- name: HasSupportAddress :one
+SELECT EXISTS (SELECT FROM mailboxes WHERE workspace_id = @workspace_id);
+
 -- name: CreateEmail :exec
 INSERT INTO outbound_emails (id, workspace_id, message_id, sender_address, encrypted_content, next_attempt_at)
 VALUES (@id, @workspace_id, @message_id, @sender_address, @encrypted_content, @next_attempt_at);

@@ -14,6 +14,7 @@ import (
 	"github.com/covedesk/covedesk/server/internal/localization"
 	"github.com/covedesk/covedesk/server/internal/notification"
 	"github.com/covedesk/covedesk/server/internal/ticket/store"
+	"github.com/covedesk/covedesk/server/internal/workspace"
 )
 
 const replyPrefix = "Re: "
@@ -60,7 +61,10 @@ func (s *Service) queueReplyEmail(ctx context.Context, ticket store.Ticket, repl
 	if err != nil {
 		return email.Queued{}, fmt.Errorf("list Message-IDs of ticket %s: %w", ticket.ID, err)
 	}
-	values := localization.Values{"Workspace": ticketWorkspace.Name, "Number": ticket.Number}
+	footer, err := s.buildReplyFooter(ctx, ticketWorkspace, ticket.Number)
+	if err != nil {
+		return email.Queued{}, err
+	}
 	return s.emails.QueueEmail(ctx, email.Message{
 		WorkspaceID:   ticket.WorkspaceID,
 		SenderName:    fmt.Sprintf("%s (%s)", reply.AuthorName, ticketWorkspace.Name),
@@ -69,10 +73,24 @@ func (s *Service) queueReplyEmail(ctx context.Context, ticket store.Ticket, repl
 		Subject:       formatEmailSubject(ticket.Subject, len(references) > 0),
 		Locale:        ticketWorkspace.Locale,
 		Text:          reply.Body,
-		Footer:        localization.Translate(ticketWorkspace.Locale, "tickets.replyFooter", values),
+		Footer:        footer,
 		References:    references,
 		AttachmentIDs: reply.AttachmentIds,
 	})
+}
+
+// buildReplyFooter names the contact page if the workspace has no support address, because it would not receive an answer by email.
+func (s *Service) buildReplyFooter(ctx context.Context, ticketWorkspace workspace.Workspace, ticketNumber int) (string, error) {
+	hasSupportAddress, err := s.emails.HasSupportAddress(ctx, ticketWorkspace.ID)
+	if err != nil {
+		return "", fmt.Errorf("find support address of workspace %s: %w", ticketWorkspace.ID, err)
+	}
+	values := localization.Values{"Workspace": ticketWorkspace.Name, "Number": ticketNumber}
+	if hasSupportAddress {
+		return localization.Translate(ticketWorkspace.Locale, "tickets.replyFooter", values), nil
+	}
+	contactLabel := localization.Translate(ticketWorkspace.Locale, "contact.title", values)
+	return fmt.Sprintf("#%d · %s: %s", ticketNumber, contactLabel, s.workspaces.GetContactURL(ticketWorkspace.ID)), nil
 }
 
 func formatEmailSubject(subject string, hasEarlierEmail bool) string {

@@ -10,6 +10,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"github.com/covedesk/covedesk/server/api"
+	"github.com/covedesk/covedesk/server/internal/mailbox"
 	"github.com/covedesk/covedesk/server/internal/notification"
 	"github.com/covedesk/covedesk/server/internal/testserver"
 	"github.com/covedesk/covedesk/server/internal/ticket"
@@ -46,6 +47,26 @@ func TestPublicReplyIsEmailedToRequester(t *testing.T) {
 	assert.Equal(t, "Charged twice", received.Subject)
 	assert.Contains(t, received.Text, "I have refunded the second charge.")
 	assert.Contains(t, received.Text, "#1001")
+}
+
+func TestReplyFromSupportAddressInvitesAnswerByEmail(t *testing.T) {
+	t.Parallel()
+	h := startHelpdesk(t)
+	require.NoError(t, h.Mailboxes.SaveMailbox(t.Context(), h.workspace.ID, mailbox.Settings{Address: "support@northwind.example"}))
+
+	h.agent.Reply(h.ticket.ID, "Refunded.")
+
+	assert.Contains(t, h.WaitForEmail(h.ticket.Requester.Email).Text, "Request #1001. Reply to this email")
+}
+
+func TestReplyWithoutSupportAddressNamesContactPage(t *testing.T) {
+	t.Parallel()
+	h := startHelpdesk(t)
+
+	h.agent.Reply(h.ticket.ID, "Refunded.")
+
+	expected := "Refunded.\n\n#1001 · Contact Northwind Support: " + h.Workspaces.GetContactURL(h.workspace.ID)
+	assert.Equal(t, expected, h.WaitForEmail(h.ticket.Requester.Email).Text)
 }
 
 func TestReplyGoesFromSendingToSent(t *testing.T) {
