@@ -45,7 +45,10 @@ func (s *Service) FindOrCreateCustomer(ctx context.Context, workspaceID uuid.UUI
 // UpdateCustomer changes the given contact fields.
 func (s *Service) UpdateCustomer(ctx context.Context, workspaceID, customerID uuid.UUID, changes api.CustomerChanges) (api.Customer, error) {
 	err := s.DB.RunInTransaction(ctx, func(ctx context.Context) error {
-		return s.saveChanges(ctx, workspaceID, customerID, changes)
+		if err := s.saveChanges(ctx, workspaceID, customerID, changes); err != nil {
+			return err
+		}
+		return s.notifyListeners(ctx, workspaceID, customerID)
 	})
 	if database.IsConstraintViolation(err, "customers_email_key") {
 		existing, err := s.getCustomerByEmail(ctx, workspaceID, textinput.NormalizeEmail(*changes.Email))

@@ -8,6 +8,7 @@ import (
 	"github.com/covedesk/covedesk/server/api"
 	"github.com/covedesk/covedesk/server/internal/database"
 	"github.com/covedesk/covedesk/server/internal/event"
+	"github.com/covedesk/covedesk/server/internal/identity"
 	"github.com/covedesk/covedesk/server/internal/notification"
 	"github.com/covedesk/covedesk/server/internal/ticket/store"
 )
@@ -27,6 +28,16 @@ func (s *Service) publishTicket(ctx context.Context, workspaceID, ticketID uuid.
 		s.Events.Publish(ctx, event.GetWorkspaceRoom(workspaceID), EventUpdated, stored)
 	}
 	return stored, err
+}
+
+// publishRequesterTickets sends the first page of a customer's tickets to the workspace, because each ticket
+// holds the customer's contact fields. An actor without a user has read none of them, as in publishTicket.
+func (s *Service) publishRequesterTickets(ctx context.Context, workspaceID, customerID uuid.UUID) error {
+	page, err := s.ListCustomerTickets(ctx, identity.Actor{WorkspaceID: workspaceID}, customerID, "")
+	for _, stored := range page.Items {
+		s.Events.Publish(ctx, event.GetWorkspaceRoom(workspaceID), EventUpdated, stored)
+	}
+	return err
 }
 
 // publishMessage returns the stored thread entry and sends it to the workspace after commit.

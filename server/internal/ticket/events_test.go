@@ -31,6 +31,18 @@ func TestUpdateEventHasHigherVersion(t *testing.T) {
 	assert.Greater(t, testserver.WaitForEvent[api.Ticket](socket, ticket.EventUpdated).Version, h.ticket.Version)
 }
 
+func TestCustomerRenamePublishesTheirTickets(t *testing.T) {
+	t.Parallel()
+	h := startHelpdesk(t)
+	socket := h.colleague.Connect()
+
+	h.agent.Patch("/customers/"+h.ticket.RequesterID.String(), api.CustomerChanges{Name: new("Maya Lindqvist")}).RequireStatus(http.StatusOK)
+
+	expected := h.ticket
+	expected.Requester.Name = "Maya Lindqvist"
+	assert.Equal(t, expected, testserver.WaitForEvent[api.Ticket](socket, ticket.EventUpdated))
+}
+
 func TestAssignmentPublishesCounts(t *testing.T) {
 	t.Parallel()
 	h := startHelpdesk(t)

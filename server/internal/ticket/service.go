@@ -34,5 +34,6 @@ func NewService(dependencies *platform.Dependencies, workspaces *workspace.Servi
 		notifications: notifications,
 	}
 	emails.AddDeliveryListener(s.handleDeliveryResult)
+	customers.AddUpdateListener(s.publishRequesterTickets)
 	return s
 }
