@@ -82,7 +82,7 @@ func listMacros(ctx context.Context, run invocation) error {
 		if err != nil {
 			return err
 		}
-		rows = append(rows, []string{"/" + macro.Shortcut, textinput.Truncate(textinput.NormalizeLine(macro.Body), macroPreviewLength), string(actions)})
+		rows = append(rows, []string{"/" + macro.Shortcut, textinput.TruncateLine(macro.Body, macroPreviewLength), string(actions)})
 	}
 	return run.printTable(rows)
 }

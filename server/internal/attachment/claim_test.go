@@ -14,12 +14,11 @@ import (
 	"github.com/covedesk/covedesk/server/internal/attachment"
 )
 
-func requireErrorCode(t *testing.T, err error, expectedCode string) (details map[string]any) {
+func requireErrorCode(t *testing.T, err error, expectedCode string) {
 	t.Helper()
 	var refusal *apperror.Error
 	require.ErrorAs(t, err, &refusal)
 	require.Equal(t, expectedCode, refusal.Code)
-	return refusal.Details
 }
 
 func TestClaimKeepsOrderOfIDs(t *testing.T) {
@@ -81,7 +80,10 @@ func TestClaimListsExpiredUploadsForAppToUploadAgain(t *testing.T) {
 
 	_, err := f.claimFiles(f.agent, expired.ID, f.uploadFile("new.pdf", pdfContent).ID)
 
-	assert.Equal(t, []uuid.UUID{expired.ID}, requireErrorCode(t, err, attachment.CodeUnavailable)["attachmentIds"])
+	var refusal *apperror.Error
+	require.ErrorAs(t, err, &refusal)
+	assert.Equal(t, attachment.CodeUnavailable, refusal.Code)
+	assert.Equal(t, []uuid.UUID{expired.ID}, refusal.Details["attachmentIds"])
 }
 
 func TestPruneDeletesOnlyExpiredUnclaimedUploads(t *testing.T) {

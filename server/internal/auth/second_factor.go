@@ -14,6 +14,7 @@ import (
 
 	"github.com/covedesk/covedesk/server/internal/apperror"
 	"github.com/covedesk/covedesk/server/internal/auth/store"
+	"github.com/covedesk/covedesk/server/internal/textinput"
 )
 
 const (
@@ -99,14 +100,9 @@ func isCodeBlocked(user store.User) bool {
 // normalizeCode keeps letters and digits, in upper case. It converts Arabic-Indic, Persian and full-width digits.
 func normalizeCode(code string) string {
 	return strings.Map(func(character rune) rune {
-		switch {
-		case character >= '\u0660' && character <= '\u0669':
-			return '0' + character - '\u0660'
-		case character >= '\u06F0' && character <= '\u06F9':
-			return '0' + character - '\u06F0'
-		case unicode.In(character, unicode.Letter, unicode.Digit):
+		if unicode.In(character, unicode.Letter, unicode.Digit) {
 			return unicode.ToUpper(character)
 		}
 		return -1
-	}, norm.NFKC.String(code))
+	}, textinput.NormalizeDigits(norm.NFKC.String(code)))
 }

@@ -25,11 +25,11 @@ func (s *Service) ListChats(ctx context.Context, actor identity.Actor) (api.Chat
 	if err != nil {
 		return api.ChatList{}, fmt.Errorf("list chats of agent %s: %w", actor.UserID, err)
 	}
-	team, err := s.workspaces.GetWorkspace(ctx, actor.WorkspaceID)
+	chatWorkspace, err := s.workspaces.GetWorkspace(ctx, actor.WorkspaceID)
 	if err != nil {
 		return api.ChatList{}, err
 	}
-	list := api.ChatList{NextCursor: cursor.None, Closure: findClosure(team.Schedule, s.Clock.Now())}
+	list := api.ChatList{NextCursor: cursor.None, Closure: findClosure(chatWorkspace.Schedule, s.Clock.Now())}
 	if list.Items, err = s.loadChats(ctx, chatIDs); err != nil {
 		return api.ChatList{}, err
 	}

@@ -68,7 +68,7 @@ func buildChat(row store.ListChatsByIDRow) api.Chat {
 }
 
 func buildExcerpt(body string) string {
-	return textinput.Truncate(textinput.NormalizeLine(body), excerptLength)
+	return textinput.TruncateLine(body, excerptLength)
 }
 
 func buildMessage(row store.ChatMessage) api.ChatMessage {
@@ -89,7 +89,7 @@ func findClosure(workingHours schedule.Weekly, now time.Time) *api.WorkspaceClos
 	if workingHours.Contains(now) {
 		return nil
 	}
-	if opensAt, opens := workingHours.FindNextChange(now); opens {
+	if opensAt, hasChange := workingHours.FindNextChange(now); hasChange {
 		return &api.WorkspaceClosure{OpensAt: &opensAt}
 	}
 	return &api.WorkspaceClosure{}

@@ -69,8 +69,8 @@ func findLeastLoadedAgent(agents []api.AgentLoad) *api.AgentLoad {
 
 // listAvailableAgents returns the online agents who can be reached, and none outside working hours.
 func (s *Service) listAvailableAgents(ctx context.Context, workspaceID uuid.UUID) ([]api.AgentLoad, error) {
-	team, err := s.workspaces.GetWorkspace(ctx, workspaceID)
-	if err != nil || !team.Schedule.Contains(s.Clock.Now()) {
+	chatWorkspace, err := s.workspaces.GetWorkspace(ctx, workspaceID)
+	if err != nil || !chatWorkspace.Schedule.Contains(s.Clock.Now()) {
 		return nil, err
 	}
 	agents, err := s.listAgentLoads(ctx, workspaceID)

@@ -29,7 +29,7 @@ func (s *Service) UpdateAvailability(ctx context.Context, actor identity.Actor, 
 
 // GetRouting returns the working hours, and each agent's cap and load by name.
 func (s *Service) GetRouting(ctx context.Context, workspaceID uuid.UUID) (api.ChatRouting, error) {
-	team, err := s.workspaces.GetWorkspace(ctx, workspaceID)
+	chatWorkspace, err := s.workspaces.GetWorkspace(ctx, workspaceID)
 	if err != nil {
 		return api.ChatRouting{}, err
 	}
@@ -37,7 +37,7 @@ func (s *Service) GetRouting(ctx context.Context, workspaceID uuid.UUID) (api.Ch
 	slices.SortFunc(agents, func(first, second api.AgentLoad) int {
 		return strings.Compare(strings.ToLower(first.DisplayName), strings.ToLower(second.DisplayName))
 	})
-	return api.ChatRouting{Timezone: team.Timezone, WorkingHours: team.WorkingHours, Agents: agents}, err
+	return api.ChatRouting{Timezone: chatWorkspace.Timezone, WorkingHours: chatWorkspace.WorkingHours, Agents: agents}, err
 }
 
 // UpdateRouting saves all of the changes or none. Lowering a cap ends no chat.
@@ -57,11 +57,11 @@ func (s *Service) UpdateRouting(ctx context.Context, workspaceID uuid.UUID, chan
 }
 
 func (s *Service) updateWorkingHours(ctx context.Context, workspaceID uuid.UUID, changes api.ChatRoutingChanges) error {
-	team, err := s.workspaces.GetWorkspace(ctx, workspaceID)
+	chatWorkspace, err := s.workspaces.GetWorkspace(ctx, workspaceID)
 	if err != nil {
 		return err
 	}
-	timezone, workingHours := cmp.Or(changes.Timezone, &team.Timezone), cmp.Or(changes.WorkingHours, &team.WorkingHours)
+	timezone, workingHours := cmp.Or(changes.Timezone, &chatWorkspace.Timezone), cmp.Or(changes.WorkingHours, &chatWorkspace.WorkingHours)
 	return s.workspaces.UpdateWorkingHours(ctx, workspaceID, *timezone, *workingHours)
 }
 

@@ -49,7 +49,7 @@ func (s *Service) requeueUnopenedChats(ctx context.Context, workspaceID uuid.UUI
 	return nil
 }
 
-// notifyUnreadChats reaches an agent who has switched apps. The delay spares one who is reading the chat.
+// notifyUnreadChats notifies an agent whose app is in the background. An open chat is read within unreadNotificationDelay.
 func (s *Service) notifyUnreadChats(ctx context.Context, workspaceID uuid.UUID) error {
 	chats, err := s.queries.ClaimUnreadChats(ctx, store.ClaimUnreadChatsParams{WorkspaceID: workspaceID, Cutoff: s.Clock.Now().Add(-unreadNotificationDelay)})
 	if err != nil {

@@ -87,7 +87,7 @@ func (s *Service) IdentifyVisitor(ctx context.Context, visitor VisitorIdentity, 
 	if err != nil {
 		return api.VisitorState{}, err
 	}
-	name := textinput.Truncate(textinput.NormalizeLine(contact.Name), maximumNameLength)
+	name := textinput.TruncateLine(contact.Name, maximumNameLength)
 	if err := s.queries.UpdateVisitorContact(ctx, store.UpdateVisitorContactParams{ID: visitor.ID, Name: name, Email: email}); err != nil {
 		return api.VisitorState{}, fmt.Errorf("update contact of visitor %s: %w", visitor.ID, err)
 	}
@@ -98,7 +98,7 @@ func (s *Service) IdentifyVisitor(ctx context.Context, visitor VisitorIdentity, 
 }
 
 func (s *Service) getVisitorState(ctx context.Context, workspaceID, visitorID uuid.UUID) (api.VisitorState, error) {
-	team, err := s.workspaces.GetWorkspace(ctx, workspaceID)
+	chatWorkspace, err := s.workspaces.GetWorkspace(ctx, workspaceID)
 	if err != nil {
 		return api.VisitorState{}, err
 	}
@@ -106,7 +106,7 @@ func (s *Service) getVisitorState(ctx context.Context, workspaceID, visitorID uu
 	if err != nil {
 		return api.VisitorState{}, fmt.Errorf("get visitor %s: %w", visitorID, err)
 	}
-	state := api.VisitorState{HasEmail: visitor.Email != "", Closure: findClosure(team.Schedule, s.Clock.Now())}
+	state := api.VisitorState{HasEmail: visitor.Email != "", Closure: findClosure(chatWorkspace.Schedule, s.Clock.Now())}
 	if state.HasOnlineAgent, err = s.queries.HasOnlineAgent(ctx, workspaceID); err != nil {
 		return api.VisitorState{}, fmt.Errorf("find online agent of workspace %s: %w", workspaceID, err)
 	}

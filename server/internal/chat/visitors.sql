@@ -33,8 +33,8 @@ UPDATE visitors SET has_unpublished_change = true WHERE id = @id;
 WITH expired AS (
   UPDATE visitors SET left_at = sqlc.arg(now)::timestamptz, has_unpublished_change = true
   WHERE visitors.id IN (
-    SELECT silent.id FROM visitors AS silent
-    WHERE silent.left_at IS NULL AND silent.last_heartbeat_at <= @cutoff
+    SELECT stale.id FROM visitors AS stale
+    WHERE stale.left_at IS NULL AND stale.last_heartbeat_at <= @cutoff
     FOR NO KEY UPDATE SKIP LOCKED
   )
   RETURNING visitors.id

@@ -29,7 +29,7 @@ var widgetTextKeys = []string{
 
 // GetWidgetConfig returns the widget's text in the supported language nearest to languages.
 func (s *Service) GetWidgetConfig(ctx context.Context, workspaceID uuid.UUID, languages string) (api.WidgetConfig, error) {
-	team, err := s.workspaces.GetWorkspace(ctx, workspaceID)
+	chatWorkspace, err := s.workspaces.GetWorkspace(ctx, workspaceID)
 	if err != nil {
 		return api.WidgetConfig{}, err
 	}
@@ -40,7 +40,7 @@ func (s *Service) GetWidgetConfig(ctx context.Context, workspaceID uuid.UUID, la
 	for _, key := range widgetTextKeys {
 		texts[key] = localization.Translate(locale, "widget."+key, placeholders)
 	}
-	return api.WidgetConfig{WorkspaceName: team.Name, Locale: locale, Direction: localization.GetDirection(locale), Texts: texts}, nil
+	return api.WidgetConfig{WorkspaceName: chatWorkspace.Name, Locale: locale, Direction: localization.GetDirection(locale), Texts: texts}, nil
 }
 
 // BuildScriptTag returns the HTML that adds the workspace's widget to a page.

@@ -2,8 +2,6 @@ package customer
 
 import (
 	"regexp"
-	"strings"
-	"unicode"
 
 	"github.com/oapi-codegen/nullable"
 	"golang.org/x/text/unicode/norm"
@@ -57,10 +55,5 @@ func normalizeOptionalField(field nullable.Nullable[string], normalize func(stri
 
 // normalizePhone gives ASCII digits, without the direction marks that a phone's contact list adds.
 func normalizePhone(phone string) string {
-	return textinput.NormalizeLine(strings.Map(func(character rune) rune {
-		if unicode.Is(unicode.Cf, character) {
-			return -1
-		}
-		return character
-	}, textinput.NormalizeDigits(norm.NFKC.String(phone))))
+	return textinput.NormalizeLine(textinput.RemoveFormatCharacters(textinput.NormalizeDigits(norm.NFKC.String(phone))))
 }

@@ -54,7 +54,7 @@ func (s *Service) attemptDelivery(ctx context.Context, row store.OutboundEmail) 
 	}
 	status, lastError := StatusSent, ""
 	if sendError != nil {
-		status, lastError = StatusPending, textinput.Truncate(textinput.NormalizeLine(sendError.Error()), maximumErrorLength)
+		status, lastError = StatusPending, textinput.TruncateLine(sendError.Error(), maximumErrorLength)
 		if isPermanentFailure(sendError) || row.AttemptCount >= maximumAttemptCount {
 			status = StatusFailed
 		}

@@ -27,7 +27,7 @@ const (
 // Three texts of this length stay below the 4 KB payload limit of APNs and FCM.
 const maximumTextLength = 160
 
-// Event is something that members of a workspace must hear about.
+// Event is the source of one notification for each recipient.
 type Event struct {
 	Kind        api.NotificationKind
 	WorkspaceID uuid.UUID
@@ -96,7 +96,7 @@ func (s *Service) notifyRecipient(ctx context.Context, event Event, userID uuid.
 }
 
 func shortenText(text string) string {
-	return textinput.Truncate(textinput.NormalizeLine(text), maximumTextLength)
+	return textinput.TruncateLine(text, maximumTextLength)
 }
 
 func getOptionalID(id uuid.UUID) *uuid.UUID {

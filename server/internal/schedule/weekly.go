@@ -2,7 +2,7 @@ package schedule
 
 import "time"
 
-// A daylight-saving gap can swallow one week's only window, so a change can be two weeks away.
+// A daylight-saving gap can skip one week's only window, so a change can be two weeks away.
 const changeSearchLimit = 15 * dayLength
 
 // Weekly has at most one window per weekday. A window that crosses midnight belongs to the day on which it starts.
@@ -44,8 +44,8 @@ func (w Weekly) FindNextChange(instant time.Time) (time.Time, bool) {
 func (w Weekly) ListIntervals(from, to time.Time) []Interval {
 	var intervals []Interval
 	for start := from; start.Before(to); {
-		end, changes := w.FindNextChange(start)
-		if !changes || end.After(to) {
+		end, hasChange := w.FindNextChange(start)
+		if !hasChange || end.After(to) {
 			end = to
 		}
 		if w.Contains(start) {
@@ -59,13 +59,13 @@ func (w Weekly) ListIntervals(from, to time.Time) []Interval {
 // AddDuration returns the time at which duration has elapsed inside windows, or false if there is no window.
 func (w Weekly) AddDuration(start time.Time, duration time.Duration) (time.Time, bool) {
 	for {
-		end, changes := w.FindNextChange(start)
+		end, hasChange := w.FindNextChange(start)
 		if w.Contains(start) {
-			if !changes || end.Sub(start) >= duration {
+			if !hasChange || end.Sub(start) >= duration {
 				return start.Add(duration), true
 			}
 			duration -= end.Sub(start)
-		} else if !changes {
+		} else if !hasChange {
 			return time.Time{}, false
 		}
 		start = end

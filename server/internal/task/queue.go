@@ -1,5 +1,5 @@
 // Package task enqueues background work. A task only names a pending PostgreSQL row, and a periodic
-// job enqueues pending rows again, so a task that Redis loses is delayed and never lost.
+// job processes every due row, so a task that Redis loses is delayed and never lost.
 package task
 
 import (

@@ -29,13 +29,17 @@ func NormalizeLine(text string) string {
 // NormalizeEmail returns the form in which addresses are stored and compared. It folds case and
 // full-width characters, and drops the invisible direction marks that a paste can carry.
 func NormalizeEmail(address string) string {
-	visible := strings.Map(func(character rune) rune {
+	return strings.ToLower(NormalizeText(norm.NFKC.String(RemoveFormatCharacters(address))))
+}
+
+// RemoveFormatCharacters drops the invisible characters of Unicode category Cf, such as direction marks.
+func RemoveFormatCharacters(text string) string {
+	return strings.Map(func(character rune) rune {
 		if unicode.Is(unicode.Cf, character) {
 			return -1
 		}
 		return character
-	}, address)
-	return strings.ToLower(NormalizeText(norm.NFKC.String(visible)))
+	}, text)
 }
 
 // ParseEmail returns the normalized address, or an invalid_email error that names field.
@@ -68,4 +72,9 @@ func Truncate(text string, maximum int) string {
 		return text
 	}
 	return string([]rune(text)[:maximum-1]) + "…"
+}
+
+// TruncateLine returns the normalized line, shortened to at most maximum code points.
+func TruncateLine(text string, maximum int) string {
+	return Truncate(NormalizeLine(text), maximum)
 }

@@ -135,5 +135,5 @@ func normalizeReceivedText(text string) string {
 }
 
 func normalizeReceivedLine(text string) string {
-	return textinput.Truncate(textinput.NormalizeLine(text), MaximumSubjectLength)
+	return textinput.TruncateLine(text, MaximumSubjectLength)
 }

@@ -68,7 +68,7 @@ func matchLongestName(text []rune, names []mentionName) (userIDs []uuid.UUID, na
 	return slices.Compact(userIDs), nameLength
 }
 
-// chooseMember decides between namesakes: the picked ones take the name's occurrences in turn.
+// chooseMember resolves a name that several members share: its occurrences map to pickedUserIDs in order.
 func chooseMember(userIDs, pickedUserIDs []uuid.UUID, earlierMentions []api.Mention) (chosenID uuid.UUID, isChosen bool) {
 	if len(userIDs) == 1 {
 		return userIDs[0], true

@@ -21,13 +21,11 @@ type TranscriptMessage struct {
 	CreatedAt time.Time
 }
 
-// Transcript is a chat that becomes a ticket.
+// Transcript is a chat that becomes a ticket. The customer's first message gives the subject.
 type Transcript struct {
 	WorkspaceID uuid.UUID
 	CustomerID  uuid.UUID
-	// Subject is derived from the customer's first message if it is blank.
-	Subject    string
-	AssigneeID *uuid.UUID
+	AssigneeID  *uuid.UUID
 	// Messages is in chronological order.
 	Messages []TranscriptMessage
 }
@@ -35,7 +33,7 @@ type Transcript struct {
 // CreateTranscriptTicket copies a chat into a new ticket, and sends no email or notification. The ticket is
 // open if an agent wrote in the chat. Its SLA starts now if the customer wrote last.
 func (s *Service) CreateTranscriptTicket(ctx context.Context, transcript Transcript) (api.Ticket, error) {
-	draft := newDraft(transcript.WorkspaceID, transcript.CustomerID, transcript.Subject, api.TicketChannelChat)
+	draft := newDraft(transcript.WorkspaceID, transcript.CustomerID, "", api.TicketChannelChat)
 	draft.AssigneeID = transcript.AssigneeID
 	var firstCustomerBody string
 	for _, message := range transcript.Messages {

@@ -11,7 +11,7 @@ import (
 	"github.com/covedesk/covedesk/server/internal/ticket/store"
 )
 
-// UpdateTicket applies an agent's property changes. A request that changes nothing leaves no trace.
+// UpdateTicket applies an agent's property changes. A request that changes nothing writes no row and sends no event.
 func (s *Service) UpdateTicket(ctx context.Context, actor identity.Actor, ticketID uuid.UUID, changes api.TicketChanges) (api.Ticket, error) {
 	updated, err := database.CallInTransaction(ctx, s.DB, func(ctx context.Context) (api.Ticket, error) {
 		before, err := s.lockTicket(ctx, actor.WorkspaceID, ticketID)
