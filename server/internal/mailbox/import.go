@@ -48,6 +48,10 @@ func readMessage(reader io.Reader) (mailparse.Message, error) {
 }
 
 func (s *Service) importMessage(ctx context.Context, message mailparse.Message, origin source) (ImportResult, error) {
+	origin, err := s.redirectAnswer(ctx, message, origin)
+	if err != nil {
+		return ImportResult{}, err
+	}
 	switch message.Kind {
 	case mailparse.KindBounce:
 		// A bounce never becomes a ticket, because it can quote a password reset link.
@@ -57,6 +61,18 @@ func (s *Service) importMessage(ctx context.Context, message mailparse.Message, 
 	default:
 		return s.importCorrespondence(ctx, message, origin)
 	}
+}
+
+// redirectAnswer gives an answer or bounce to the workspace that wrote the email. A workspace without a
+// support address sends from SMTP_FROM, which can be another workspace's support address.
+func (s *Service) redirectAnswer(ctx context.Context, message mailparse.Message, origin source) (source, error) {
+	workspaceID, err := s.queries.GetAnsweredWorkspaceID(ctx, store.GetAnsweredWorkspaceIDParams{
+		MessageIds: append([]string{message.BouncedMessageID}, message.References...), ReceivingWorkspaceID: origin.workspaceID,
+	})
+	if database.IsNoRows(err) {
+		return origin, nil
+	}
+	return source{workspaceID: workspaceID, saveProgress: origin.saveProgress}, err
 }
 
 func (s *Service) importCorrespondence(ctx context.Context, message mailparse.Message, origin source) (ImportResult, error) {

@@ -109,5 +109,5 @@ func (s *Service) importIMAPMessage(ctx context.Context, session *imapSession, m
 }
 
 func (s *Service) describeError(err error) string {
-	return s.Clock.Now().UTC().Format(time.RFC3339) + " " + textinput.Truncate(textinput.NormalizeLine(err.Error()), maximumErrorLength)
+	return s.Clock.Now().UTC().Format(time.RFC3339) + " " + textinput.TruncateLine(err.Error(), maximumErrorLength)
 }

@@ -58,3 +58,11 @@ INSERT INTO inbound_emails (message_id, mailbox_id) VALUES ($1, $2) ON CONFLICT 
 
 -- name: HasAccountEmail :one
 SELECT EXISTS (SELECT FROM outbound_emails WHERE message_id = ANY(@message_ids::text[]) AND workspace_id IS NULL);
+
+-- name: GetAnsweredWorkspaceID :one
+-- Finds the workspace whose email is answered, if that email was sent from the receiving workspace's address.
+SELECT outbound_emails.workspace_id::uuid FROM outbound_emails
+JOIN mailboxes ON mailboxes.address = lower(outbound_emails.sender_address)
+WHERE outbound_emails.message_id = ANY(@message_ids::text[])
+  AND mailboxes.workspace_id = @receiving_workspace_id AND outbound_emails.workspace_id <> mailboxes.workspace_id
+LIMIT 1;

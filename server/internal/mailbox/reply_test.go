@@ -159,3 +159,16 @@ func TestBounceOfUnknownEmailCreatesNoTicket(t *testing.T) {
 
 	assert.Empty(t, h.listTickets())
 }
+
+func TestAnswerToSharedSenderAddressJoinsTheSendingWorkspacesTicket(t *testing.T) {
+	t.Parallel()
+	h := startHelpdesk(t)
+	h.saveMailbox(mailbox.Settings{Address: h.Emails.GetDefaultSenderAddress()})
+	otherWorkspace := h.CreateWorkspace("Alpine Gear")
+	otherTicket := otherWorkspace.ReceiveTicket("Broken zip")
+	otherWorkspace.AddAgent("Nora Lindgren").Reply(otherTicket.ID, "Could you send a photo?")
+
+	result := h.importFixture("gmail-reply", replyIDPlaceholder, h.WaitForEmail(otherTicket.Requester.Email).MessageID)
+
+	assert.Equal(t, otherTicket.ID, result.Ticket.ID)
+}
