@@ -19,23 +19,33 @@ export default function OptionSheet({
   children,
   ...sheetProps
 }) {
-  const { t } = useTranslation('common');
-  const [searchText, setSearchText] = useState('');
   const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
-  const matchingOptions = options.filter((option) => matchesSearch(option.label, searchText));
-
-  function closeSheet() {
-    setSearchText('');
-    onClose();
-  }
 
   function selectValue(selectedValue) {
-    closeSheet();
+    onClose();
     onSelect(selectedValue);
   }
 
   return (
-    <BottomSheet isTall={isSearchable} onClose={closeSheet} {...sheetProps}>
+    <BottomSheet isTall={isSearchable} onClose={onClose} {...sheetProps}>
+      <OptionList
+        options={options}
+        value={value}
+        isSearchable={isSearchable}
+        onSelect={selectValue}
+      />
+      {children}
+    </BottomSheet>
+  );
+}
+
+function OptionList({ options, value, isSearchable, onSelect }) {
+  const { t } = useTranslation('common');
+  const [searchText, setSearchText] = useState('');
+  const matchingOptions = options.filter((option) => matchesSearch(option.label, searchText));
+
+  return (
+    <>
       {isSearchable && (
         <SearchField
           variant="surface"
@@ -53,12 +63,11 @@ export default function OptionSheet({
             key={String(optionValue)}
             title={label}
             isSelected={optionValue === value}
-            onPress={() => selectValue(optionValue)}
+            onPress={() => onSelect(optionValue)}
             {...rowProps}
           />
         ))}
       </RowGroup>
-      {children}
-    </BottomSheet>
+    </>
   );
 }

@@ -19,49 +19,58 @@ import CustomerSummary from './CustomerSummary';
 /** Open while mounted. Calls `onSelect` with an existing customer, or with one that the user adds. */
 export default function CustomerPickerSheet({ onSelect, onClose }) {
   const { t } = useTranslation('customers');
-  const [isAdding, setIsAdding] = useState(false);
+  const [formProps, setFormProps] = useState(null);
+
+  return (
+    <>
+      <BottomSheet isOpen isTall isScrollable={false} title={t('choose')} onClose={onClose}>
+        <CustomerSearch
+          onSelect={onSelect}
+          onAdd={(searchQuery) => setFormProps({ searchQuery })}
+        />
+      </BottomSheet>
+      {formProps && (
+        <CustomerFormSheet {...formProps} onSaved={onSelect} onClose={() => setFormProps(null)} />
+      )}
+    </>
+  );
+}
+
+function CustomerSearch({ onSelect, onAdd }) {
+  const { t } = useTranslation('customers');
   const { searchText, setSearchText, searchQuery } = useDebouncedSearch();
   const { query } = useCustomers(searchQuery);
 
   return (
     <>
-      <BottomSheet isOpen isTall isScrollable={false} title={t('choose')} onClose={onClose}>
-        <View style={styles.controls}>
-          <SearchField
-            variant="surface"
-            placeholder={t('searchPlaceholder')}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
-          <Row
-            leading={<IconTile icon="person-add-outline" size={40} />}
-            title={t('add')}
-            titleWeight="semibold"
-            onPress={() => setIsAdding(true)}
-          />
-          <Divider />
-        </View>
-        <QueryList
-          key={searchQuery}
-          query={query}
-          renderItem={({ item }) => (
-            <Touchable onPress={() => onSelect(item)}>
-              <CustomerSummary customer={item} />
-            </Touchable>
-          )}
-          ItemSeparatorComponent={Divider}
-          emptyState={<CustomersEmptyState searchQuery={searchQuery} />}
-          offlineMessageKey="customers:cachedAt"
-          contentContainerStyle={styles.list}
+      <View style={styles.controls}>
+        <SearchField
+          variant="surface"
+          placeholder={t('searchPlaceholder')}
+          value={searchText}
+          onChangeText={setSearchText}
         />
-      </BottomSheet>
-      {isAdding && (
-        <CustomerFormSheet
-          searchQuery={searchText.trim()}
-          onSaved={onSelect}
-          onClose={() => setIsAdding(false)}
+        <Row
+          leading={<IconTile icon="person-add-outline" size={40} />}
+          title={t('add')}
+          titleWeight="semibold"
+          onPress={() => onAdd(searchText.trim())}
         />
-      )}
+        <Divider />
+      </View>
+      <QueryList
+        key={searchQuery}
+        query={query}
+        renderItem={({ item }) => (
+          <Touchable onPress={() => onSelect(item)}>
+            <CustomerSummary customer={item} />
+          </Touchable>
+        )}
+        ItemSeparatorComponent={Divider}
+        emptyState={<CustomersEmptyState searchQuery={searchQuery} />}
+        offlineMessageKey="customers:cachedAt"
+        contentContainerStyle={styles.list}
+      />
     </>
   );
 }
