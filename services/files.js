@@ -5,6 +5,8 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
+// expo-file-system leaves these characters unescaped, and Android's URI parser rejects them.
+const INVALID_URI_CHARACTER_PATTERN = /[[\]|^]/g;
 
 // The system can empty the cache directory, where the pickers leave their files. iOS moves the
 // document directory on each update, so a draft stores a file's id and never its URI.
@@ -51,7 +53,8 @@ export const files = {
   /** Downloads an attachment and hands it to the system. Rejects if no app opens its type. */
   async openAttachment({ id, url, name, mime }) {
     const directory = ensureDirectory(new Directory(getDownloadDirectory(), id));
-    const file = await File.downloadFileAsync(url, new File(directory, name), { idempotent: true });
+    const destination = new File(directory, name.replace(INVALID_URI_CHARACTER_PATTERN, '_'));
+    const file = await File.downloadFileAsync(url, destination, { idempotent: true });
     await openFile(file, mime);
   },
 

@@ -81,3 +81,9 @@ test('deletes downloaded documents and cached images', async () => {
   expect(getDownload().exists).toBe(false);
   expect(Image.clearDiskCache).toHaveBeenCalled();
 });
+
+test('replaces the characters of a file name that Android rejects in a URI', async () => {
+  await files.openAttachment({ ...ATTACHMENT, name: 'invoice[1].pdf' });
+
+  expect(new File(Paths.cache, 'attachments', ATTACHMENT.id, 'invoice_1_.pdf').exists).toBe(true);
+});
