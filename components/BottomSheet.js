@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, SPACING } from '../constants/tokens';
 import Button from './Button';
 import Portal from './Portal';
+import SheetBody from './SheetBody';
 import SheetFrame from './SheetFrame';
 import Text from './Text';
 
@@ -56,17 +57,7 @@ export default function BottomSheet({
   return (
     <Portal>
       <SheetFrame label={title} header={header} isTall={isTall} onClose={onClose}>
-        {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          children
-        )}
+        {isScrollable ? <SheetBody>{children}</SheetBody> : children}
         {footer && <View style={styles.footer}>{footer}</View>}
       </SheetFrame>
     </Portal>
@@ -82,6 +73,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.screen,
   },
   titles: { flex: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
-  content: { gap: SPACING.lg, padding: SPACING.screen, paddingTop: SPACING.xs },
   footer: { gap: SPACING.sm, padding: SPACING.screen, paddingTop: SPACING.xs },
 });

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { DeviceEventEmitter, ScrollView, TextInput } from 'react-native';
 
 import { navigationRef } from '../navigation/navigationRef';
+import { mockBackButton } from '../test/backButton';
 import { renderWithProviders } from '../test/render';
 import BottomSheet from './BottomSheet';
 import Text from './Text';
@@ -24,12 +25,11 @@ test('a screen reader reaches only the top sheet', async () => {
 });
 
 test('Android back closes only the top sheet', async () => {
-  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const pressBackButton = mockBackButton();
   const [onCloseLower, onCloseUpper] = [jest.fn(), jest.fn()];
   await renderStackedSheets({ onCloseLower, onCloseUpper });
-  const [, newestListener] = addEventListener.mock.lastCall;
 
-  const isHandled = newestListener();
+  const isHandled = pressBackButton();
 
   expect(isHandled).toBe(true);
   expect(onCloseUpper).toHaveBeenCalledTimes(1);
@@ -42,4 +42,16 @@ test('a sheet does not cover a screen that opens above its own', async () => {
   await act(async () => navigationRef.navigate('Ticket'));
 
   expect(screen.queryByText('Upper')).not.toBeOnTheScreen();
+});
+
+test('a sheet scrolls to the label of its focused input once the keyboard is open', async () => {
+  renderWithProviders(<BottomSheet isOpen title="Properties" />);
+  await screen.findByText('Properties');
+  jest
+    .spyOn(TextInput.State, 'currentlyFocusedInput')
+    .mockReturnValueOnce({ measureLayout: (_ancestor, onSuccess) => onSuccess(16, 336) });
+
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }));
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 300 });
 });

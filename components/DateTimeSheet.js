@@ -4,6 +4,7 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { useServices } from '../context/ServicesProvider';
 import { useTheme } from '../context/ThemeProvider';
+import { useIsAppLocked } from '../hooks/useAppLock';
 import { useFormatters } from '../hooks/useFormatters';
 import { getErrorMessage } from '../i18n/errorMessage';
 import { showErrorToast } from '../utils/toast';
@@ -37,6 +38,7 @@ export default function DateTimeSheet({ isOpen, timeZone, onConfirm, onClose, ..
 function PickerDialog({ title, onConfirm, onClose, ...pickerProps }) {
   const { DateTimePicker } = useServices();
   const { uses24HourClock } = useFormatters();
+  const isAppLocked = useIsAppLocked();
   // The native dialog resets its selection whenever a prop changes, so it keeps its first props.
   const [dialogProps] = useState({
     ...pickerProps,
@@ -49,7 +51,8 @@ function PickerDialog({ title, onConfirm, onClose, ...pickerProps }) {
     },
   });
 
-  return <DateTimePicker {...dialogProps} />;
+  // The dialog has its own window, which the lock screen cannot cover.
+  return !isAppLocked && <DateTimePicker {...dialogProps} />;
 }
 
 function PickerSheet({ title, value, onConfirm, onClose, ...pickerProps }) {

@@ -1,6 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { enableAppLock, useAppLockStore } from '../store/appLockStore';
+import { USER } from '../test/account';
 import { renderWithProviders } from '../test/render';
 import DateTimeSheet from './DateTimeSheet';
 
@@ -27,6 +29,8 @@ function chooseTime(clockTime) {
   }
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 test('shows no picker while closed', () => {
   renderSheet({ isOpen: false });
 
@@ -47,4 +51,15 @@ test('closes after a choice', () => {
   chooseTime('22:00');
 
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('removes the Android dialog when the app locks', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  enableAppLock(USER.id);
+  renderSheet();
+  const picker = screen.getByLabelText('HH:mm');
+
+  await act(async () => useAppLockStore.setState({ isLocked: true }));
+
+  expect(picker).not.toBeOnTheScreen();
 });

@@ -1,13 +1,13 @@
-import { useEffect, useEffectEvent } from 'react';
-import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   FadeIn,
   FadeOut,
-  SlideInDown,
   SlideOutDown,
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
@@ -15,6 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING, TRANSITION_DURATION_MS } from '../constants/tokens';
 import { useStyles } from '../context/ThemeProvider';
+import { useBackButton } from '../hooks/useBackButton';
 
 const DRAG_ACTIVATION_DISTANCE = 8;
 const DRAG_CLOSE_DISTANCE = 90;
@@ -24,30 +25,30 @@ const DRAG_CLOSE_VELOCITY = 900;
 export default function SheetFrame({ label, header, isTall, onClose, children }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const dragOffset = useSharedValue(0);
-  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+  const { height: windowHeight } = useWindowDimensions();
+  const offset = useSharedValue(useReducedMotion() ? 0 : windowHeight);
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY(DRAG_ACTIVATION_DISTANCE)
-    .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
+    .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
     .onEnd(({ translationY, velocityY }) => {
-      dragOffset.set(withTiming(0));
+      offset.set(withTiming(0));
       if (translationY > DRAG_CLOSE_DISTANCE || velocityY > DRAG_CLOSE_VELOCITY) {
         onClose();
       }
     });
 
-  const handleBackPress = useEffectEvent(() => {
+  // SlideInDown ends at the position of the first layout, even if the sheet's height has changed since.
+  useEffect(() => {
+    offset.set(withTiming(0, { duration: TRANSITION_DURATION_MS }));
+  }, [offset]);
+
+  useBackButton(() => {
     onClose();
     return true;
   });
-
-  // Subscribes once: Android calls the newest listener first, which must be the top sheet's.
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
 
   return (
     <KeyboardAvoidingView
@@ -68,7 +69,6 @@ export default function SheetFrame({ label, header, isTall, onClose, children })
         />
       </Animated.View>
       <Animated.View
-        entering={SlideInDown.duration(TRANSITION_DURATION_MS)}
         exiting={SlideOutDown.duration(TRANSITION_DURATION_MS)}
         style={isTall ? styles.tall : styles.fitted}
       >
@@ -81,7 +81,7 @@ export default function SheetFrame({ label, header, isTall, onClose, children })
             styles.sheet,
             isTall ? styles.tall : styles.fitted,
             { paddingBottom: insets.bottom },
-            dragStyle,
+            offsetStyle,
           ]}
         >
           <GestureDetector gesture={dragGesture}>

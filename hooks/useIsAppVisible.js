@@ -1,8 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { useAppLockStore } from '../store/appLockStore';
-import { useIsAppLockEnabled } from './useAppLock';
+import { useIsAppLocked } from './useAppLock';
 
 function subscribeToAppState(listener) {
   const subscription = AppState.addEventListener('change', listener);
@@ -12,7 +11,6 @@ function subscribeToAppState(listener) {
 /** Whether the app is unlocked and not in the background. */
 export function useIsAppVisible() {
   const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
-  const isLockEnabled = useIsAppLockEnabled();
-  const isLocked = useAppLockStore((state) => isLockEnabled && state.isLocked);
+  const isLocked = useIsAppLocked();
   return appState !== 'background' && !isLocked;
 }

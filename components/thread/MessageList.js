@@ -91,6 +91,7 @@ export default function MessageList({
         maintainVisibleContentPosition={SCROLL_ANCHOR}
         // Android cannot select text in a row that the list may clip.
         removeClippedSubviews={false}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />

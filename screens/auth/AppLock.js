@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import HeaderGradient from '../../components/HeaderGradient';
 import Logo from '../../components/Logo';
 import { useServices } from '../../context/ServicesProvider';
-import { useIsAppLockEnabled } from '../../hooks/useAppLock';
+import { useIsAppLocked, useIsAppLockEnabled } from '../../hooks/useAppLock';
 import { useAppStateChange } from '../../hooks/useAppStateChange';
 import { applyAppState, useAppLockStore } from '../../store/appLockStore';
 import LockScreen from './LockScreen';
@@ -16,7 +16,7 @@ import LockScreen from './LockScreen';
 export default function AppLock({ children }) {
   const { screenPrivacy } = useServices();
   const isEnabled = useIsAppLockEnabled();
-  const isLocked = useAppLockStore((state) => isEnabled && state.isLocked);
+  const isLocked = useIsAppLocked();
   const isCovered = useAppLockStore((state) => isEnabled && state.isCovered);
   const isHidden = isLocked || isCovered;
 

@@ -1,16 +1,20 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { TextInput } from 'react-native';
+import { BackHandler, TextInput } from 'react-native';
 
 import BottomSheet from '../../components/BottomSheet';
 import PortalHost from '../../components/PortalHost';
 import { createFakeServices } from '../../dev/fakes';
+import i18n from '../../i18n';
 import { disableAppLock, useAppLockStore } from '../../store/appLockStore';
+import { usePreferencesStore } from '../../store/preferencesStore';
 import { endSession, useSessionStore } from '../../store/sessionStore';
 import { TOKEN, USER } from '../../test/account';
 import { setAppState } from '../../test/appState';
+import { mockBackButton } from '../../test/backButton';
 import { createErrorResponse, fakeApi } from '../../test/fakeApi';
 import { fillField, pressButton, submitForm } from '../../test/forms';
 import { renderWithProviders } from '../../test/render';
+import { renderApp } from '../../test/renderApp';
 import AppLock from './AppLock';
 
 const VERIFY_ROUTE = 'POST /me/password/verify';
@@ -177,4 +181,30 @@ test.each([
   act(() => endSession(reason));
 
   expect(useAppLockStore.getState().enabledUserId).toBe(expectedUserId);
+});
+
+test('Android back leaves a locked app', async () => {
+  const pressBackButton = mockBackButton();
+  const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
+  await renderAppLock();
+  await leaveApp(60_000);
+
+  const isHandled = pressBackButton();
+
+  expect(isHandled).toBe(true);
+  expect(exitApp).toHaveBeenCalledTimes(1);
+});
+
+test('the prompt of a cold start is in the chosen language', async () => {
+  const services = createFakeServices();
+  const authenticate = jest.spyOn(services.biometrics, 'authenticate');
+  usePreferencesStore.setState({ language: 'ar' });
+  useAppLockStore.setState({ enabledUserId: USER.id });
+
+  await renderApp({ services });
+
+  expect(authenticate).toHaveBeenCalledWith({
+    promptMessage: i18n.t('security:lock.prompt', { lng: 'ar' }),
+    cancelLabel: i18n.t('common:actions.cancel', { lng: 'ar' }),
+  });
 });

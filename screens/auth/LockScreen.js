@@ -5,6 +5,7 @@ import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Screen from '../../components/Screen';
 import { useBiometricPrompt, useBiometricsAvailability } from '../../hooks/useAppLock';
+import { useBackButton } from '../../hooks/useBackButton';
 import { unlockApp } from '../../store/appLockStore';
 import LockSignOut from './LockSignOut';
 import UnlockPasswordForm from './UnlockPasswordForm';
@@ -28,10 +29,10 @@ export default function LockScreen() {
   useEffect(() => handleLock(), []);
 
   // Android's back button must not reach the hidden screens and sheets.
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
-    return () => subscription.remove();
-  }, []);
+  useBackButton(() => {
+    BackHandler.exitApp();
+    return true;
+  });
 
   return (
     <View role="dialog" aria-modal aria-label={t('lock.title')} style={StyleSheet.absoluteFill}>

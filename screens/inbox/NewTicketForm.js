@@ -28,7 +28,7 @@ export default function NewTicketForm({ requester = null, closedTicket }) {
   const isOffline = useIsOffline();
   const createRules = useTextRules();
   const creation = useCreateTicket();
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, handleSubmit, setFocus } = useForm({
     defaultValues: {
       requester,
       subject: closedTicket?.subject ?? '',
@@ -93,6 +93,9 @@ export default function NewTicketForm({ requester = null, closedTicket }) {
         name="subject"
         label={t('newTicket.subject')}
         placeholder={t('newTicket.subjectPlaceholder')}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('body')}
         rules={createRules({
           maxLength: MAX_SUBJECT_LENGTH,
           requiredMessage: t('newTicket.subjectRequired'),

@@ -7,12 +7,16 @@ import FormBody from '../../../components/FormBody';
 import Notice from '../../../components/Notice';
 import Screen from '../../../components/Screen';
 import { SPACING } from '../../../constants/tokens';
+import { useBackButton } from '../../../hooks/useBackButton';
 import CopyButton from './CopyButton';
 import SecretText from './SecretText';
 
 export default function RecoveryCodesScreen({ navigation, route }) {
   const { t } = useTranslation('security');
   const codeLines = route.params.recoveryCodes.join('\n');
+
+  // The route's `gestureEnabled` option does not apply to Android's back gesture.
+  useBackButton(() => navigation.isFocused());
 
   return (
     <Screen

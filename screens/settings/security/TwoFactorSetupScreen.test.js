@@ -1,9 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
+import { mockBackButton } from '../../../test/backButton';
 import { fakeApi } from '../../../test/fakeApi';
 import { fillField, pressButton } from '../../../test/forms';
-import { getCurrentRoute, renderScreen } from '../../../test/render';
+import { getCurrentRoute, renderScreen, renderWithProviders } from '../../../test/render';
 import RecoveryCodesScreen from './RecoveryCodesScreen';
 import TwoFactorSetupScreen from './TwoFactorSetupScreen';
 
@@ -71,4 +72,21 @@ test('copies the recovery codes, one per line', async () => {
   await pressButton('Copy codes');
 
   expect(setStringAsync).toHaveBeenLastCalledWith('ABCD-EFGH-JKLM-NPQR\nSTUV-WXYZ-2345-67AB');
+});
+
+test('Android back does not close the recovery codes', () => {
+  const pressBackButton = mockBackButton();
+  const { rerender } = renderWithProviders(<></>);
+  // The screen mounts after the navigation container, as it does in the app.
+  rerender(
+    <RecoveryCodesScreen
+      navigation={{ isFocused: () => true }}
+      route={{ params: { recoveryCodes: RECOVERY_CODES } }}
+    />,
+  );
+
+  const isHandled = pressBackButton();
+
+  expect(isHandled).toBe(true);
+  expect(getCurrentRoute().name).toBe('Tested');
 });
