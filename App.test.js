@@ -1,4 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
 import { createFakeServices } from './dev/fakes';
 import { requestScreen } from './store/screenRequestStore';
@@ -133,4 +134,13 @@ test('a return to the foreground refetches active queries', async () => {
   await setAppState('active');
 
   await waitFor(() => expect(countMembershipRequests()).toBe(requestCount + 1));
+});
+
+test('pressing the selected tab scrolls its list to the top', async () => {
+  const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+  await renderApp();
+
+  await userEvent.press(await screen.findByRole('tab', { name: 'Inbox' }));
+
+  await waitFor(() => expect(scrollToOffset).toHaveBeenCalledWith({ offset: 0, animated: true }));
 });

@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useMemo, useRef, useState } from 'react';
 import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 
 import { SPACING } from '../constants/tokens';
@@ -31,6 +32,7 @@ export default function QueryList({
   ...listProps
 }) {
   const { colors } = useTheme();
+  const listRef = useRef(null);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const paddingBottom =
     useBottomInset() + SPACING.screen + (hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : 0);
@@ -38,6 +40,8 @@ export default function QueryList({
     () => (query.data === undefined ? [] : getItems(query.data)),
     [query.data, getItems],
   );
+
+  useScrollToTop(listRef);
 
   async function refreshList() {
     setIsRefreshing(true);
@@ -69,6 +73,7 @@ export default function QueryList({
     <>
       <QueryNotice query={query} offlineMessageKey={offlineMessageKey} style={styles.notice} />
       <FlatList
+        ref={listRef}
         data={items}
         tabIndex={0}
         ListHeaderComponent={header}
