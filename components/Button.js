@@ -1,6 +1,12 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/tokens';
+import {
+  MAX_COMPACT_FONT_SCALE,
+  MAX_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  RADIUS,
+  SPACING,
+} from '../constants/tokens';
 import { useStyles, useTheme } from '../context/ThemeProvider';
 import { useGuardedPress } from '../hooks/useGuardedPress';
 import Icon from './Icon';
@@ -46,6 +52,7 @@ export default function Button({
         weight="semibold"
         color={color}
         align="center"
+        maxFontSizeMultiplier={variant === 'header' ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
         style={size === 'large' ? styles.largeLabel : styles.smallLabel}
       >
         {label}

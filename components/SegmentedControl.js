@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/tokens';
+import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/tokens';
 import { useTheme } from '../context/ThemeProvider';
 import { useFormatters } from '../hooks/useFormatters';
 import Text from './Text';
@@ -61,6 +61,7 @@ export default function SegmentedControl({
               <Text
                 weight="semibold"
                 color={textColor}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
                 numberOfLines={1}
                 adjustsFontSizeToFit
                 minimumFontScale={0.8}
@@ -69,7 +70,12 @@ export default function SegmentedControl({
                 {option.label}
               </Text>
               {option.count > 0 && (
-                <Text variant="secondary" weight="medium" color={textColor}>
+                <Text
+                  variant="secondary"
+                  weight="medium"
+                  color={textColor}
+                  maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+                >
                   {formatNumber(option.count)}
                 </Text>
               )}

@@ -2,7 +2,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
-import { RADIUS, SPACING } from '../constants/tokens';
+import { MAX_COMPACT_FONT_SCALE, RADIUS, SPACING } from '../constants/tokens';
 import { useTheme } from '../context/ThemeProvider';
 import { useSwipeReveal } from '../hooks/useSwipeReveal';
 import Icon from './Icon';
@@ -41,7 +41,12 @@ export default function SwipeActions({ actions, children }) {
               style={[styles.action, { backgroundColor: tones[action.tone].background }]}
             >
               <Icon name={action.icon} size={22} tone={action.tone} />
-              <Text variant="chip" tone={action.tone} align="center">
+              <Text
+                variant="chip"
+                tone={action.tone}
+                align="center"
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              >
                 {action.label}
               </Text>
             </Touchable>

@@ -2,14 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, SPACING } from '../constants/tokens';
+import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../constants/tokens';
 import Icon from './Icon';
 import IconButton from './IconButton';
 import Text from './Text';
 import Touchable from './Touchable';
-
-// The header does not scroll, so its text scales less than the content under it.
-const MAX_TITLE_SCALE = 1.4;
 
 export default function TitleBar({
   title,
@@ -31,7 +28,7 @@ export default function TitleBar({
           color="onHeader"
           direction={titleDirection}
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
           {title}
         </Text>
@@ -43,7 +40,7 @@ export default function TitleBar({
             style={styles.subtitle}
             color="onHeaderSecondary"
             numberOfLines={2}
-            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
             {subtitle}
           </Text>

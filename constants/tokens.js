@@ -15,6 +15,9 @@ export const MIN_TOUCH_SIZE = 44;
 
 export const MAX_FONT_SCALE = 2;
 
+// For text whose container neither scrolls nor wraps, such as the header.
+export const MAX_COMPACT_FONT_SCALE = 1.4;
+
 export const TRANSITION_DURATION_MS = 200;
 
 // One family per weight: Android replaces a runtime-loaded font with the system font at fontWeight >= 700.

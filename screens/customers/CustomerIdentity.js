@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Avatar from '../../components/Avatar';
 import Text from '../../components/Text';
-import { SPACING } from '../../constants/tokens';
+import { MAX_COMPACT_FONT_SCALE, SPACING } from '../../constants/tokens';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 
 const MAX_LARGE_NAME_LENGTH = 26;
@@ -20,11 +20,17 @@ export default function CustomerIdentity({ customer }) {
           color="onHeader"
           direction="content"
           numberOfLines={2}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
           {customer.name}
         </Text>
         {Boolean(customer.organization) && (
-          <Text color="onHeaderSecondary" direction="content" numberOfLines={2}>
+          <Text
+            color="onHeaderSecondary"
+            direction="content"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {customer.organization}
           </Text>
         )}

@@ -4,11 +4,16 @@ import { useTranslation } from 'react-i18next';
 import FieldError from '../../../components/FieldError';
 import OptionPills from '../../../components/OptionPills';
 import Text from '../../../components/Text';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useWeekdays } from '../../../hooks/useWeekdays';
 import { crossesMidnight } from '../../../utils/quietHours';
 
+// In a narrow window, seven columns would be under the minimum touch size.
+const NARROW_COLUMN_COUNT = 4;
+
 export default function QuietWeekdaysField({ prefs, onChange, isDisabled }) {
   const { t } = useTranslation('notifications');
+  const isNarrowWindow = useIsNarrowWindow();
   const [isSelectionEmpty, setIsSelectionEmpty] = useState(false);
   const options = useWeekdays().map(({ weekday, title, narrowTitle }) => ({
     value: weekday,
@@ -28,7 +33,7 @@ export default function QuietWeekdaysField({ prefs, onChange, isDisabled }) {
       <OptionPills
         label={t('quietHours.days')}
         isLabelHidden
-        columnCount={options.length}
+        columnCount={isNarrowWindow ? NARROW_COLUMN_COUNT : options.length}
         options={options}
         value={prefs.quietWeekdays}
         isDisabled={isDisabled}
