@@ -3,11 +3,6 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',
-    // Metro also takes this source. The worklets plugin cannot process the CommonJS build.
-    moduleNameMapper: {
-      '^react-native-gesture-handler/ReanimatedSwipeable$':
-        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
-    },
     testMatch: ['<rootDir>/**/*.test.js'],
     modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/server/'],
     setupFiles: ['<rootDir>/test/hermesIntl.js', 'react-native-gesture-handler/jestSetup'],

@@ -9,7 +9,7 @@ const THUMB_SIZE = 26;
 const THUMB_OFFSET = 18;
 const TRACK_PADDING = 2;
 
-/** Draws a switch. Switch and SwitchRow supply the touch target and the accessibility state. */
+/** Draws a switch. SwitchRow supplies the touch target and the accessibility state. */
 export default function SwitchTrack({ isOn }) {
   const styles = useStyles(createStyles);
   const { isRTL } = useLayoutDirection();

@@ -13,11 +13,8 @@ import Touchable from './Touchable';
 
 const CLOCK_TIME_PATTERN = 'HH:mm';
 
-/**
- * Edits an ASCII "HH:mm" `value` with the native picker. With `isCompact`, only the picker and
- * screen readers show `label`.
- */
-export default function TimeField({ label, icon, value, onChange, isCompact, isDisabled, style }) {
+/** Edits an ASCII "HH:mm" `value` with the native picker. */
+export default function TimeField({ label, icon, value, onChange, isDisabled, style }) {
   const { t } = useTranslation('common');
   const { formatClockTime } = useFormatters();
   const styles = useStyles(createStyles);
@@ -32,23 +29,15 @@ export default function TimeField({ label, icon, value, onChange, isCompact, isD
         onPress={() => setIsOpen(true)}
         style={[styles.field, style]}
       >
-        {isCompact ? (
-          <Text weight="semibold" align="center">
-            {formattedTime}
+        <View style={styles.caption}>
+          {icon && <Icon name={icon} size={14} />}
+          <Text variant="secondary" color="secondaryText" style={styles.label}>
+            {label}
           </Text>
-        ) : (
-          <>
-            <View style={styles.caption}>
-              {icon && <Icon name={icon} size={14} />}
-              <Text variant="secondary" color="secondaryText" style={styles.label}>
-                {label}
-              </Text>
-            </View>
-            <Text weight="bold" style={styles.time}>
-              {formattedTime}
-            </Text>
-          </>
-        )}
+        </View>
+        <Text weight="bold" style={styles.time}>
+          {formattedTime}
+        </Text>
       </Touchable>
       {/* In UTC every time of day exists, also on the date of a daylight-saving change. */}
       <DateTimeSheet

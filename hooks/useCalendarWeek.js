@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy';
 
-import { findNextBooking, isActive } from '../utils/bookings';
+import { findNextBooking, isActiveBooking } from '../utils/bookings';
 import { getDay, listWeekDays } from '../utils/calendarDays';
 import { useWeekBookings } from './useBookings';
 import { useDeviceTimeZone } from './useDeviceSetting';
@@ -29,7 +29,7 @@ export function useCalendarWeek(requestedDay) {
     selectedDay,
     days,
     listBookings,
-    countMeetings: (day) => listBookings(day).filter(isActive).length,
+    countMeetings: (day) => listBookings(day).filter(isActiveBooking).length,
     nextBooking: days.includes(today) ? findNextBooking(query.data ?? [], now) : undefined,
   };
 }

@@ -5,5 +5,5 @@ import i18n from './index';
 export function getCredentialErrorMessage(error) {
   const message = getErrorMessage(error, 'auth');
   const count = error.details?.remainingAttemptCount;
-  return count ? `${message} ${i18n.t('auth:code.triesLeft', { count })}` : message;
+  return count ? `${message}\n${i18n.t('auth:code.triesLeft', { count })}` : message;
 }

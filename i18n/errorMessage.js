@@ -14,10 +14,6 @@ function getFallbackCode(status) {
   return status >= 500 ? 'internal_error' : (STATUS_FALLBACK_CODES[status] ?? 'unknown');
 }
 
-export function isNetworkError(error) {
-  return error?.isNetworkError === true;
-}
-
 /**
  * Returns the text for any error: the key `errors.<code>` of any namespace, interpolated with the
  * error's `details`, or else a general text for the HTTP status. `preferredNamespace` decides if

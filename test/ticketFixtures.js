@@ -1,12 +1,12 @@
 import { USER, WORKSPACE_ID } from './account';
 import { fakeApi } from './fakeApi';
 
-export const MEMBERS = [
+const MEMBERS = [
   { userId: 'user-2', displayName: 'Priya Nair', email: 'priya@northwind.example', role: 'admin' },
   { userId: USER.id, displayName: USER.displayName, email: USER.email, role: 'agent' },
 ];
 
-export const GROUPS = [
+const GROUPS = [
   { id: 'group-1', name: 'Billing' },
   { id: 'group-2', name: 'Technical' },
 ];

@@ -2,7 +2,7 @@ import { find as findLinks } from 'linkifyjs';
 
 const HTTPS_URL_PATTERN = /^https:\/\/[^\s/\\?#@]+\.[^\s/\\?#@]+([/?#]\S*)?$/i;
 
-export function isActive(booking) {
+export function isActiveBooking(booking) {
   return booking.status !== 'cancelled';
 }
 
@@ -12,7 +12,7 @@ export function hasEnded(booking, now) {
 
 /** Returns the meeting in progress, or else the next one. `bookings` are ordered by start time. */
 export function findNextBooking(bookings, now) {
-  return bookings.find((booking) => isActive(booking) && !hasEnded(booking, now));
+  return bookings.find((booking) => isActiveBooking(booking) && !hasEnded(booking, now));
 }
 
 /** A slot also stops being offered when its time passes or the working hours change. */

@@ -1,19 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useServices } from '../../context/ServicesProvider';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { splitMessageBody } from '../../utils/messageSegments';
-import { showErrorToast } from '../../utils/toast';
 import Text from '../Text';
 
 /** Selectable text in its own direction, with tappable links and highlighted `mentions`. */
 export default function MessageText({ body, mentions, linkColor = 'link', ...textProps }) {
   const { t } = useTranslation('ticket');
-  const { links } = useServices();
-
-  function openLink(url) {
-    links.openUrl(url).catch(() => showErrorToast(t('thread.linkFailed')));
-  }
+  const openUrl = useOpenUrl();
 
   function renderSegment({ text, start, url, isMention }) {
     if (url) {
@@ -22,7 +17,7 @@ export default function MessageText({ body, mentions, linkColor = 'link', ...tex
           key={start}
           role="link"
           color={linkColor}
-          onPress={() => openLink(url)}
+          onPress={() => openUrl(url, t('thread.linkFailed'))}
           style={styles.link}
         >
           {text}

@@ -1,12 +1,7 @@
-import { I18nManager } from 'react-native';
-
 const DIRECTION_KEY = 'fake-layout-direction';
 
 // As on a phone, the direction is fixed at start and a change reloads the app.
 const currentDirection = localStorage.getItem(DIRECTION_KEY) ?? 'ltr';
-
-// react-native-web lacks this property, and gesture-handler reads it on import.
-I18nManager.isRTL = currentDirection === 'rtl';
 
 export const layoutDirection = {
   getDirection: () => currentDirection,

@@ -3,15 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import Button from '../../components/Button';
 import { SPACING } from '../../constants/tokens';
-import { useServices } from '../../context/ServicesProvider';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { isHttpsUrl } from '../../utils/bookings';
 import { showErrorToast } from '../../utils/toast';
 
 /** An ended meeting keeps its actions, because a call can run over and a customer can miss one. */
 export default function BookingActions({ booking, isNext, isEnded, onReschedule, onCancel }) {
   const { t } = useTranslation('calendar');
-  const { links } = useServices();
+  const openUrl = useOpenUrl();
   const isOffline = useIsOffline();
   const upcomingVariant = isNext ? 'accent' : 'primary';
   const changeProps = {
@@ -23,7 +23,7 @@ export default function BookingActions({ booking, isNext, isEnded, onReschedule,
 
   function joinMeeting() {
     if (isHttpsUrl(booking.meetingUrl)) {
-      links.openUrl(booking.meetingUrl).catch(() => showErrorToast(t('card.joinFailed')));
+      openUrl(booking.meetingUrl, t('card.joinFailed'));
     } else {
       showErrorToast(t('card.insecureLink'));
     }

@@ -8,7 +8,7 @@ import Text from '../../components/Text';
 import { SPACING } from '../../constants/tokens';
 import { useStyles } from '../../context/ThemeProvider';
 import { useMeetingFormatters } from '../../hooks/useMeetingFormatters';
-import { hasEnded, isActive } from '../../utils/bookings';
+import { hasEnded, isActiveBooking } from '../../utils/bookings';
 import BookingActions from './BookingActions';
 import BookingCountdown from './BookingCountdown';
 import BookingCustomer from './BookingCustomer';
@@ -20,7 +20,7 @@ export default function BookingCard({ booking, now, isNext, onReschedule, onCanc
   const { t } = useTranslation('calendar');
   const { formatTimeRange } = useMeetingFormatters();
   const styles = useStyles(createStyles);
-  const isCancelled = !isActive(booking);
+  const isCancelled = !isActiveBooking(booking);
   const isEnded = !isCancelled && hasEnded(booking, now);
   const isMuted = isCancelled || isEnded;
   const status = isEnded ? 'ended' : booking.status;

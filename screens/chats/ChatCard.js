@@ -25,7 +25,7 @@ function ChatCard({ chat }) {
         <Text variant="secondary" color="secondaryText">
           {formatShortRelativeTime(lastMessage?.createdAt ?? startedAt, now)}
         </Text>
-        <View style={styles.marks}>
+        <View style={styles.indicators}>
           {!visitor.isPresent && <Chip label={t('visitor.left')} />}
           {status === 'active' && unreadCount > 0 && (
             <View role="img" aria-label={t('list.unread', { unreadCount })}>
@@ -42,7 +42,7 @@ export default memo(ChatCard);
 
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.md },
-  marks: {
+  indicators: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import ReconnectingNotice from '../../components/ReconnectingNotice';
 import Screen from '../../components/Screen';
 import SegmentedControl from '../../components/SegmentedControl';
 import { useChats } from '../../hooks/useChats';
 import AvailabilityButton from './AvailabilityButton';
 import ChatList from './ChatList';
-import SocketNotice from './SocketNotice';
 import VisitorList from './VisitorList';
 
 export default function ChatsScreen() {
@@ -34,7 +34,7 @@ export default function ChatsScreen() {
         />
       }
     >
-      <SocketNotice />
+      <ReconnectingNotice />
       {tab === 'chats' ? (
         <ChatList query={query} onShowVisitors={() => setTab('visitors')} />
       ) : (

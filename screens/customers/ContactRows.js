@@ -2,21 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import Row from '../../components/Row';
 import RowGroup from '../../components/RowGroup';
-import { useServices } from '../../context/ServicesProvider';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { createMailtoUrl, createTelUrl } from '../../utils/contactUrls';
-import { showErrorToast } from '../../utils/toast';
 
 export default function ContactRows({ customer: { email, phone } }) {
   const { t } = useTranslation('customers');
-  const { links } = useServices();
-
-  async function openUrl(url, failureMessage) {
-    try {
-      await links.openUrl(url);
-    } catch {
-      showErrorToast(failureMessage);
-    }
-  }
+  const openUrl = useOpenUrl();
 
   return (
     <RowGroup>

@@ -5,11 +5,8 @@ import QueryView from '../../components/QueryView';
 import ReconnectingNotice from '../../components/ReconnectingNotice';
 import MessageList from '../../components/thread/MessageList';
 import ThreadSkeleton from '../../components/thread/ThreadSkeleton';
-import { SPACING } from '../../constants/tokens';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMarkTicketRead } from '../../hooks/useMarkTicketRead';
 import { useSeenMessage } from '../../hooks/useSeenMessage';
-import { useSocketStatus } from '../../hooks/useSocketStatus';
 import ClosedFooter from './ClosedFooter';
 import Composer from './composer/Composer';
 import ThreadEntry from './thread/ThreadEntry';
@@ -20,8 +17,6 @@ const renderMessage = (message) => <ThreadEntry message={message} />;
 export default function Conversation({ ticket, query, messages, onCustomerPress }) {
   const listRef = useRef(null);
   const [isAtLatest, setIsAtLatest] = useState(true);
-  const isOffline = useIsOffline();
-  const isReconnecting = useSocketStatus() === 'reconnecting' && !isOffline;
   const { seenMessageId, isLatestSeen, markMessageSeen } = useSeenMessage({
     latestMessageId: messages[0]?.id,
     isAtLatest,
@@ -39,7 +34,7 @@ export default function Conversation({ ticket, query, messages, onCustomerPress 
   return (
     <>
       <View style={styles.thread}>
-        {isReconnecting && <ReconnectingNotice style={styles.notice} />}
+        <ReconnectingNotice />
         <QueryView query={query} skeleton={<ThreadSkeleton />} offlineMessageKey="ticket:cachedAt">
           {() => (
             <MessageList
@@ -69,5 +64,4 @@ export default function Conversation({ ticket, query, messages, onCustomerPress 
 
 const styles = StyleSheet.create({
   thread: { flex: 1, overflow: 'hidden' },
-  notice: { marginTop: SPACING.screen, marginHorizontal: SPACING.screen },
 });

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import QueryView from '../../../components/QueryView';
+import ReconnectingNotice from '../../../components/ReconnectingNotice';
 import ThreadScreen from '../../../components/thread/ThreadScreen';
 import ThreadSkeleton from '../../../components/thread/ThreadSkeleton';
 import { useChatMessages } from '../../../hooks/useChatMessages';
@@ -10,7 +11,6 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useJoinDetails } from '../../../hooks/useJoinDetails';
 import { isolateLtr } from '../../../utils/bidi';
 import { getPagePath } from '../../../utils/chats';
-import SocketNotice from '../SocketNotice';
 import { useVisitorName } from '../useVisitorName';
 import ChatActions from './ChatActions';
 import ChatThread from './ChatThread';
@@ -24,8 +24,8 @@ export default function ChatScreen({ route }) {
   const { chatId } = route.params;
   const chatQuery = useChat(chatId);
   const { query: messagesQuery, messages } = useChatMessages(chatId);
-  const [openSheet, setOpenSheet] = useState(null);
-  const closeSheet = () => setOpenSheet(null);
+  const [openSheetName, setOpenSheetName] = useState(null);
+  const closeSheet = () => setOpenSheetName(null);
   const chat = chatQuery.data;
   const visitorName = useVisitorName(chat?.visitor);
 
@@ -46,18 +46,18 @@ export default function ChatScreen({ route }) {
         chat && (
           <ChatActions
             chat={chat}
-            onConvert={() => setOpenSheet('convert')}
-            onEnd={() => setOpenSheet('end')}
+            onConvert={() => setOpenSheetName('convert')}
+            onEnd={() => setOpenSheetName('end')}
           />
         )
       }
     >
-      <SocketNotice />
+      <ReconnectingNotice />
       <QueryView query={chat ? messagesQuery : chatQuery} skeleton={<ThreadSkeleton />}>
         {() => <ChatThread chat={chat} query={messagesQuery} messages={messages} />}
       </QueryView>
-      {openSheet === 'convert' && <ConvertChatSheet chat={chat} onClose={closeSheet} />}
-      <EndChatSheet chatId={chatId} isOpen={openSheet === 'end'} onClose={closeSheet} />
+      {openSheetName === 'convert' && <ConvertChatSheet chat={chat} onClose={closeSheet} />}
+      <EndChatSheet chatId={chatId} isOpen={openSheetName === 'end'} onClose={closeSheet} />
     </ThreadScreen>
   );
 }

@@ -6,8 +6,7 @@ import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Text from '../../../components/Text';
 import { RADIUS, SPACING } from '../../../constants/tokens';
-import { useServices } from '../../../context/ServicesProvider';
-import { showErrorToast } from '../../../utils/toast';
+import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import CopyButton from './CopyButton';
 import SecretText from './SecretText';
 
@@ -15,18 +14,14 @@ const QR_CODE_SIZE = 132;
 
 export default function AuthenticatorKeyCard({ secret, otpauthUrl }) {
   const { t } = useTranslation('security');
-  const { links } = useServices();
-
-  function openAuthenticator() {
-    return links.openUrl(otpauthUrl).catch(() => showErrorToast(t('setup.noAuthenticator')));
-  }
+  const openUrl = useOpenUrl();
 
   return (
     <Card style={styles.card}>
       <Button
         icon="open-outline"
         label={t('setup.openAuthenticator')}
-        onPress={openAuthenticator}
+        onPress={() => openUrl(otpauthUrl, t('setup.noAuthenticator'))}
       />
       <Text variant="secondary" color="secondaryText" align="center">
         {t('setup.alternatives')}

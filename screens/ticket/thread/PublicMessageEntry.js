@@ -29,7 +29,7 @@ export default function PublicMessageEntry({ message, authorName }) {
         <RefusedFile key={index} file={file} />
       ))}
       {(message.isUnverified || message.isAutomatic) && (
-        <View style={styles.marks}>
+        <View style={styles.chips}>
           {message.isUnverified && (
             <Chip tone="amber" icon="help-circle-outline" label={t('thread.unverified')} />
           )}
@@ -42,5 +42,5 @@ export default function PublicMessageEntry({ message, authorName }) {
 }
 
 const styles = StyleSheet.create({
-  marks: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingBottom: 2 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingBottom: 2 },
 });
