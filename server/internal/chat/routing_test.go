@@ -29,6 +29,16 @@ func TestChatGoesToOnlineAgentWithFewestActiveChats(t *testing.T) {
 	assert.Equal(t, &lessBusy.User.ID, f.getChat(started).AgentID)
 }
 
+func TestChatIsNotRoutedToAgentWhoSignedOut(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.addOnlineAgent("Sam Rivera", 2).Post("/auth/logout", nil)
+
+	started := f.startVisitorChat()
+
+	assert.Equal(t, api.ChatStatusQueued, f.getChat(started).Status)
+}
+
 func TestTieGoesToAgentWhoWaitedLongest(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
