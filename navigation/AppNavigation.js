@@ -5,6 +5,7 @@ import PortalHost from '../components/PortalHost';
 import ToastHost from '../components/ToastHost';
 import { useTheme } from '../context/ThemeProvider';
 import { useLayoutDirection } from '../hooks/useLayoutDirection';
+import { useSystemAppearance } from '../hooks/useSystemAppearance';
 import AppLock from '../screens/auth/AppLock';
 import AppEffects from './AppEffects';
 import { navigationRef } from './navigationRef';
@@ -19,6 +20,7 @@ export default function AppNavigation() {
   const theme = useTheme();
   const { direction } = useLayoutDirection();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  useSystemAppearance();
 
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme} direction={direction}>

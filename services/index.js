@@ -1,5 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 
+import { appearance } from './appearance';
 import { biometrics } from './biometrics';
 import { connectivity } from './connectivity';
 import { deviceInfo } from './deviceInfo';
@@ -14,6 +15,7 @@ import { secureStorage } from './secureStorage';
 
 /** Everything that needs a phone. Components get it from useServices. */
 export const deviceServices = {
+  appearance,
   biometrics,
   connectivity,
   DateTimePicker,

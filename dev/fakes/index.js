@@ -1,3 +1,4 @@
+import { createFakeAppearance } from './appearance';
 import { createFakeBiometrics } from './biometrics';
 import { createFakeConnectivity } from './connectivity';
 import { createFakeDeviceInfo } from './deviceInfo';
@@ -14,6 +15,7 @@ import { createFakeSecureStorage } from './secureStorage';
 /** Both the preview and Jest use these, so creating one must not need a browser. */
 export function createFakeServices() {
   return {
+    appearance: createFakeAppearance(),
     biometrics: createFakeBiometrics(),
     connectivity: createFakeConnectivity(),
     DateTimePicker: FakeDateTimePicker,

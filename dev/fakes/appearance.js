@@ -1,0 +1,7 @@
+export function createFakeAppearance() {
+  const appliedPreferences = [];
+  return {
+    appliedPreferences,
+    applyPreference: (preference) => appliedPreferences.push(preference),
+  };
+}
