@@ -1,3 +1,4 @@
+import { DRAFT_CLEARING_END_REASONS } from './draftStore';
 import { createPersistedStore } from './persistedStore';
 import { addSessionEndListener } from './sessionStore';
 
@@ -56,7 +57,7 @@ export function removeOutboxMessage({ idempotencyKey }) {
 
 // Like drafts, unsent messages outlast an expired session.
 addSessionEndListener(({ reason, userId }) => {
-  if (reason !== 'session_expired') {
+  if (DRAFT_CLEARING_END_REASONS.includes(reason)) {
     removeMatchingMessages((message) => message.userId === userId);
   }
 });

@@ -4,7 +4,7 @@ import { EMPTY_DRAFT, hasDraftContent } from '../utils/drafts';
 import { createPersistedStore } from './persistedStore';
 import { addSessionEndListener } from './sessionStore';
 
-const DRAFT_CLEARING_END_REASONS = ['signed_out', 'session_revoked'];
+export const DRAFT_CLEARING_END_REASONS = ['signed_out', 'session_revoked'];
 
 export const useDraftStore = createPersistedStore('drafts', () => ({
   /** @type {Record<string, import('../utils/drafts').Draft>} */

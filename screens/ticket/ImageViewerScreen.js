@@ -12,6 +12,7 @@ import { DARK_THEME } from '../../constants/themes';
 import { SPACING } from '../../constants/tokens';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOpenAttachment } from '../../hooks/useOpenAttachment';
+import { useRenewAttachment } from '../../hooks/useRenewAttachment';
 import { getImageSource } from '../../utils/attachments';
 
 const MAX_ZOOM_SCALE = 4;
@@ -23,8 +24,13 @@ export default function ImageViewerScreen({ route }) {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const openAttachment = useOpenAttachment(attachment);
+  const renewal = useRenewAttachment(attachment);
   const [image, setImage] = useState({ status: 'loading' });
   const imageSize = fitContainer(image.aspectRatio ?? 1, { width, height });
+
+  function reloadImage() {
+    renewal.mutate(undefined, { onSettled: () => setImage({ status: 'loading' }) });
+  }
 
   return (
     <View style={styles.screen}>
@@ -42,7 +48,7 @@ export default function ImageViewerScreen({ route }) {
           message={t('files.imageFailed')}
           action={{
             label: t('common:actions.retry'),
-            onPress: () => setImage({ status: 'loading' }),
+            onPress: reloadImage,
           }}
           style={styles.notice}
         />
@@ -51,7 +57,7 @@ export default function ImageViewerScreen({ route }) {
           <Image
             accessible
             accessibilityLabel={attachment.name}
-            source={getImageSource(attachment)}
+            source={getImageSource(renewal.data ?? attachment)}
             contentFit="contain"
             allowDownscaling={false}
             onLoad={({ source }) =>

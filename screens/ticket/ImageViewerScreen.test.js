@@ -7,14 +7,19 @@ import ImageViewerScreen from './ImageViewerScreen';
 
 const attachment = createAttachment({ name: 'photo.jpg', mime: 'image/jpeg' });
 
-test('loads a failed image again on Retry', async () => {
+test('loads a failed image from a new signed URL on Retry', async () => {
+  fakeApi.on('GET /attachments/attachment-1', {
+    ...attachment,
+    url: 'https://help.example/renewed',
+  });
   renderScreen(ImageViewerScreen, { params: { attachment } });
   fireEvent(screen.getByLabelText('photo.jpg'), 'error', { nativeEvent: { error: 'timeout' } });
   expect(screen.getByText('Couldn’t load this image.')).toBeOnTheScreen();
 
   await pressControl('Retry');
 
-  expect(screen.getByLabelText('photo.jpg')).toBeOnTheScreen();
+  const image = await screen.findByLabelText('photo.jpg');
+  expect(JSON.stringify(image.props.source)).toContain('/renewed');
 });
 
 test('hands the image to another app', async () => {
