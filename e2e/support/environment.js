@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 // The ports and the database derive from E2E_PORT, so that several checkouts can run at once.
@@ -28,7 +29,7 @@ export const baseConfig = {
   testDir: path.join(ROOT_DIRECTORY, 'e2e'),
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: Math.max(2, Math.min(4, availableParallelism())),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
