@@ -4,7 +4,7 @@ SELECT pg_advisory_xact_lock(hashtextextended('chat-routing:' || sqlc.arg(worksp
 -- name: ListAgentLoads :many
 -- The agent whose last assignment is oldest comes first. An agent who is signed out everywhere is not online.
 SELECT memberships.user_id, users.display_name, memberships.capacity_cap,
-  (memberships.online AND EXISTS (SELECT FROM sessions WHERE sessions.user_id = users.id AND revoked_at IS NULL))::boolean AS online,
+  (memberships.online AND EXISTS (SELECT FROM sessions WHERE sessions.user_id = users.id))::boolean AS online,
   (
     SELECT count(*) FROM chats
     WHERE chats.workspace_id = memberships.workspace_id AND chats.status = 'active' AND chats.agent_id = memberships.user_id
