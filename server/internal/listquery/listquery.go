@@ -22,13 +22,23 @@ const selectPage = `SELECT * FROM {view} WHERE id = ANY (ARRAY({ids})) ORDER BY 
 
 const selectListedIDs = `SELECT id FROM {table} WHERE {scope} ORDER BY {order} LIMIT {limit}`
 
-// A frequent word fills the page from the list's leading rows. The trigram index, which returns every match
-// in no order, is read only if that fails and the list has more rows. OFFSET 0 keeps the planner on that index.
+// A frequent word fills the page from the list's leading rows. With three matches there, ten times as many
+// rows probably fill it. The trigram index, which returns every match in no order, is read only if that
+// fails and the list has more rows. OFFSET 0 keeps the planner on that index.
 // The sub-selects hide scanLimit from the planner, which sorts a whole list that it expects to be shorter.
 const selectMatchingIDs = `
-WITH leading_matches AS (
+WITH sampled_matches AS (
   SELECT id FROM (SELECT * FROM {table} WHERE {scope} ORDER BY {order} LIMIT (SELECT {scanLimit})) AS leading_rows
   WHERE {match} ORDER BY {order} LIMIT {limit}
+), leading_matches AS (
+  SELECT id FROM sampled_matches
+  UNION (
+    SELECT id FROM (
+      SELECT * FROM {table} WHERE {scope} ORDER BY {order}
+      LIMIT (SELECT CASE WHEN count(*) >= 3 AND count(*) < {limit} THEN 10 * {scanLimit} ELSE 0 END FROM sampled_matches)
+    ) AS extended_rows
+    WHERE {match} ORDER BY {order} LIMIT {limit}
+  )
 ), indexed_matches AS (
   SELECT id FROM (SELECT * FROM {table} WHERE workspace_id = @workspace_id AND {match} OFFSET 0) AS matching_rows
   WHERE {scope} ORDER BY {order} LIMIT {limit}
@@ -46,7 +56,7 @@ type List struct {
 	View string
 	// Order is an ORDER BY list that an index of Table provides.
 	Order string
-	// ScanLimit is the number of leading rows that a search reads before it uses the trigram index.
+	// ScanLimit is the number of leading rows that a search samples before it scans further or uses the trigram index.
 	ScanLimit int
 }
 

@@ -98,18 +98,35 @@ func TestSearchFollowsRenamedRequester(t *testing.T) {
 	assert.Empty(t, h.searchSubjects("okafor"))
 }
 
-func TestSearchFindsTicketsBeyondTheScannedRows(t *testing.T) {
-	t.Parallel()
-	h := startHelpdesk(t)
+func (h helpdesk) insertSolvedTicketsPastScanLimit(t *testing.T) {
+	t.Helper()
 	_, err := h.DB.Exec(t.Context(), `
 		INSERT INTO tickets (id, workspace_id, number, subject, status, priority, channel, requester_id, requester_name, created_at, updated_at)
 		SELECT gen_random_uuid(), workspace_id, 10000 + row_index, 'Other', 'solved', priority, channel, requester_id, requester_name, created_at, updated_at
 		FROM tickets, generate_series(1, 5001) AS row_index`)
 	require.NoError(t, err)
+}
+
+func TestSearchFindsTicketsBeyondTheScannedRows(t *testing.T) {
+	t.Parallel()
+	h := startHelpdesk(t)
+	h.insertSolvedTicketsPastScanLimit(t)
 	h.agent.SetTicketStatus(h.ticket.ID, api.TicketStatusSolved)
 	h.workspace.ReceiveTicket("Charged late")
 
 	assert.Equal(t, []string{"Charged late", "Charged twice"}, h.searchSubjects("charged"))
+}
+
+func TestExtendedScanListsEachMatchOnce(t *testing.T) {
+	t.Parallel()
+	h := startHelpdesk(t)
+	h.insertSolvedTicketsPastScanLimit(t)
+	h.agent.SetTicketStatus(h.ticket.ID, api.TicketStatusSolved)
+	for range 3 {
+		h.workspace.ReceiveTicket("Charged late")
+	}
+
+	assert.Equal(t, []string{"Charged late", "Charged late", "Charged late", "Charged twice"}, h.searchSubjects("charged"))
 }
 
 func TestSubjectOfLigaturesIsSearchable(t *testing.T) {
