@@ -2,6 +2,7 @@ package main
 
 import (
 	"context"
+	"runtime/debug"
 
 	"github.com/spf13/cobra"
 
@@ -23,6 +24,8 @@ func (c *commandLine) newServeCommand() *cobra.Command {
 		if err != nil {
 			return err
 		}
+		// Parsing the contract, translations and migrations leaves garbage that an idle server would keep for minutes.
+		debug.FreeOSMemory()
 		run.Logger.Info("listening", "address", listener.Addr().String())
 		return instance.Run(ctx, listener)
 	})
