@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../constants/tokens';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import ErrorNotice from './ErrorNotice';
 import OptionSheet from './OptionSheet';
 import Row from './Row';
@@ -13,6 +14,7 @@ import Text from './Text';
 /** A row that shows the selected option and opens an OptionSheet. `query` is the source of `options`. */
 export default function SelectRow({ label, hint, query, options, value, onChange, isDisabled }) {
   const { t } = useTranslation('common');
+  const isNarrowWindow = useIsNarrowWindow();
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
 
@@ -27,7 +29,7 @@ export default function SelectRow({ label, hint, query, options, value, onChange
         trailing={
           <View style={styles.selection}>
             {!selectedOption && query.isPending && <Skeleton width={96} />}
-            {selectedOption?.leading}
+            {!isNarrowWindow && selectedOption?.leading}
             <Text
               weight="semibold"
               direction="content"
@@ -59,6 +61,6 @@ export default function SelectRow({ label, hint, query, options, value, onChange
 }
 
 const styles = StyleSheet.create({
-  selection: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, maxWidth: '58%' },
+  selection: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, maxWidth: '54%' },
   selectionLabel: { flexShrink: 1 },
 });
