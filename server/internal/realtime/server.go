@@ -64,16 +64,30 @@ func (s *Server) Close() {
 }
 
 func (s *Server) deliverEvent(published event.Event) {
-	namespace := s.agents
 	if published.Room.IsVisitorRoom() {
-		namespace = s.visitors
+		s.deliverVisitorEvent(published)
+		return
 	}
-	room := namespace.To(socket.Room(published.Room))
+	room := s.agents.To(socket.Room(published.Room))
 	if err := room.Emit(published.Name, published.Payload); err != nil {
 		s.Logger.Error("emit socket event", "event", published.Name, "error", err)
 	}
 	if published.Name == event.SessionEnded {
 		room.DisconnectSockets(closesTransport)
+	}
+}
+
+// deliverVisitorEvent emits to each socket directly. A room broadcast prepares a 4 KB frame that the
+// socket retains, and a visitor's room rarely has a second socket to share it.
+func (s *Server) deliverVisitorEvent(published event.Event) {
+	socketIDs, ok := s.visitors.Adapter().Rooms().Load(socket.Room(published.Room))
+	if !ok {
+		return
+	}
+	for _, socketID := range socketIDs.Keys() {
+		if client, isConnected := s.visitors.Sockets().Load(socketID); isConnected {
+			_ = client.Emit(published.Name, published.Payload)
+		}
 	}
 }
 
