@@ -66,20 +66,29 @@ func (s *Service) ListMessages(ctx context.Context, workspaceID, ticketID uuid.U
 	return api.MessageList{Items: messages, NextCursor: nextCursor}, err
 }
 
-// addThreadEntry stores and publishes an entry of a new or locked ticket. By default it is a message written now.
+// addThreadEntry stores and publishes an entry.
 func (s *Service) addThreadEntry(ctx context.Context, entry store.CreateMessageParams, metadata messageMetadata) (api.Message, error) {
+	entryID, err := s.storeThreadEntry(ctx, entry, metadata)
+	if err != nil {
+		return api.Message{}, err
+	}
+	return s.publishMessage(ctx, entry.WorkspaceID, entryID)
+}
+
+// storeThreadEntry stores an entry of a new or locked ticket. By default it is a message written now.
+func (s *Service) storeThreadEntry(ctx context.Context, entry store.CreateMessageParams, metadata messageMetadata) (uuid.UUID, error) {
 	encodedMetadata, err := json.Marshal(metadata)
 	if err != nil {
-		return api.Message{}, fmt.Errorf("encode message metadata: %w", err)
+		return uuid.Nil, fmt.Errorf("encode message metadata: %w", err)
 	}
 	entry.ID = uuid.Must(uuid.NewV7())
 	entry.Kind = cmp.Or(entry.Kind, string(api.MessageKindMessage))
 	entry.CreatedAt = cmp.Or(entry.CreatedAt, s.Clock.Now())
 	entry.Metadata = encodedMetadata
 	if err := s.queries.CreateMessage(ctx, entry); err != nil {
-		return api.Message{}, fmt.Errorf("create message in ticket %s: %w", entry.TicketID, err)
+		return uuid.Nil, fmt.Errorf("create message in ticket %s: %w", entry.TicketID, err)
 	}
-	return s.publishMessage(ctx, entry.WorkspaceID, entry.ID)
+	return entry.ID, nil
 }
 
 func (s *Service) getMessageRow(ctx context.Context, workspaceID, messageID uuid.UUID) (store.MessageDetail, error) {

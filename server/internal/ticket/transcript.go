@@ -55,6 +55,7 @@ func (s *Service) CreateTranscriptTicket(ctx context.Context, transcript Transcr
 	})
 }
 
+// addTranscriptMessages publishes no message, because nobody can have a new ticket's thread open.
 func (s *Service) addTranscriptMessages(ctx context.Context, ticket store.Ticket, messages []TranscriptMessage) error {
 	firstCustomerIndex := slices.IndexFunc(messages, func(message TranscriptMessage) bool { return message.AgentID == nil })
 	for index, message := range messages {
@@ -64,7 +65,7 @@ func (s *Service) addTranscriptMessages(ctx context.Context, ticket store.Ticket
 		if message.AgentID == nil {
 			entry.CustomerID = &ticket.RequesterID
 		}
-		if _, err := s.addThreadEntry(ctx, entry, messageMetadata{IsUnverified: index == firstCustomerIndex}); err != nil {
+		if _, err := s.storeThreadEntry(ctx, entry, messageMetadata{IsUnverified: index == firstCustomerIndex}); err != nil {
 			return err
 		}
 	}
