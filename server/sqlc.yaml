@@ -18,9 +18,17 @@ sql:
         output_models_file_name: models.gen.go
         overrides:
           - { db_type: uuid, go_type: github.com/google/uuid.UUID }
-          - { db_type: uuid, nullable: true, go_type: { import: github.com/google/uuid, type: UUID, pointer: true } }
+          - {
+              db_type: uuid,
+              nullable: true,
+              go_type: { import: github.com/google/uuid, type: UUID, pointer: true },
+            }
           - { db_type: timestamptz, go_type: time.Time }
-          - { db_type: timestamptz, nullable: true, go_type: { import: time, type: Time, pointer: true } }
+          - {
+              db_type: timestamptz,
+              nullable: true,
+              go_type: { import: time, type: Time, pointer: true },
+            }
           - { db_type: pg_catalog.int4, go_type: int }
   - engine: postgresql
     schema: migrations

@@ -220,7 +220,8 @@ components:
           format: date-time
           description: When `isInQuietHours` next changes. Absent while quiet hours are off.
         pausedUntil: { type: string, format: date-time, description: Present during a pause. }
-        hasPushGateway: { type: boolean, description: Whether the server can reach an app in the background. }
+        hasPushGateway:
+          { type: boolean, description: Whether the server can reach an app in the background. }
     NotificationPrefsChanges:
       type: object
       properties:
@@ -261,7 +262,17 @@ components:
           x-go-type-skip-optional-pointer: true
     PushOutcome:
       type: string
-      enum: [sent_over_socket, sent_to_gateway, quiet_hours, paused, no_gateway, no_token, token_rejected, gateway_failed]
+      enum:
+        [
+          sent_over_socket,
+          sent_to_gateway,
+          quiet_hours,
+          paused,
+          no_gateway,
+          no_token,
+          token_rejected,
+          gateway_failed,
+        ]
     TestPushResult:
       type: object
       required: [outcome]
