@@ -1,3 +1,5 @@
+import { Buffer } from 'node:buffer';
+
 import { dir as getDirection } from 'i18next';
 
 import { PREVIEW_URL, SERVER_URL } from './environment';
@@ -70,18 +72,23 @@ export async function setAppState(page, appState) {
   await page.evaluate((state) => window.covedesk.setAppState(state), appState);
 }
 
+// Unlike route.fetch, Node's fetch does not fail when the test ends while a font is loading.
+async function servePreviewFile(route) {
+  const response = await fetch(route.request().url());
+  await route.fulfill({
+    status: response.status,
+    contentType: response.headers.get('content-type') ?? undefined,
+    body: Buffer.from(await response.arrayBuffer()),
+  });
+}
+
 /** Cuts or restores the device's network. The preview's own files still load, as on a phone. */
 export async function setOffline(page, isOffline) {
-  const previewPattern = `${PREVIEW_URL}/**`;
   if (isOffline) {
     // Chromium treats a fulfilled page as public, so it needs this permission to call loopback.
     await page.context().grantPermissions(['local-network-access'], { origin: PREVIEW_URL });
-    await page.route(previewPattern, async (route) =>
-      route.fulfill({ response: await route.fetch() }),
-    );
+    // The route is never removed, because that would race with the requests that it is serving.
+    await page.route(`${PREVIEW_URL}/**`, servePreviewFile);
   }
   await page.context().setOffline(isOffline);
-  if (!isOffline) {
-    await page.unroute(previewPattern);
-  }
 }
