@@ -22,8 +22,8 @@ const selectPage = `SELECT * FROM {view} WHERE id = ANY (ARRAY({ids})) ORDER BY 
 
 const selectListedIDs = `SELECT id FROM {table} WHERE {scope} ORDER BY {order} LIMIT {limit}`
 
-// A frequent word fills the page from the list's leading rows. With three matches there, ten times as many
-// rows probably fill it. The trigram index, which returns every match in no order, is read only if that
+// A frequent word fills the page from the list's leading rows. With three matches there, the extended
+// scan probably fills it. The trigram index, which returns every match in no order, is read only if that
 // fails and the list has more rows. OFFSET 0 keeps the planner on that index.
 // The sub-selects hide scanLimit from the planner, which sorts a whole list that it expects to be shorter.
 const selectMatchingIDs = `
@@ -35,7 +35,7 @@ WITH sampled_matches AS (
   UNION (
     SELECT id FROM (
       SELECT * FROM {table} WHERE {scope} ORDER BY {order}
-      LIMIT (SELECT CASE WHEN count(*) >= 3 AND count(*) < {limit} THEN 10 * {scanLimit} ELSE 0 END FROM sampled_matches)
+      LIMIT (SELECT CASE WHEN count(*) >= 3 AND count(*) < {limit} THEN {extendedScanLimit} ELSE 0 END FROM sampled_matches)
     ) AS extended_rows
     WHERE {match} ORDER BY {order} LIMIT {limit}
   )
@@ -58,6 +58,8 @@ type List struct {
 	Order string
 	// ScanLimit is the number of leading rows that a search samples before it scans further or uses the trigram index.
 	ScanLimit int
+	// ExtendedScanLimit is the length of that further scan. It is 0 for a list whose matches cluster, as names do.
+	ExtendedScanLimit int
 }
 
 // Statement is SQL with its arguments.
@@ -76,7 +78,7 @@ func (l List) BuildStatement(scope string, arguments pgx.NamedArgs, searchText s
 	}
 	replacer := strings.NewReplacer(
 		"{table}", l.Table, "{view}", l.View, "{order}", l.Order, "{scope}", scope, "{match}", match,
-		"{limit}", fmt.Sprint(PageSize+1), "{scanLimit}", fmt.Sprint(l.ScanLimit),
+		"{limit}", fmt.Sprint(PageSize+1), "{scanLimit}", fmt.Sprint(l.ScanLimit), "{extendedScanLimit}", fmt.Sprint(l.ExtendedScanLimit),
 	)
 	return Statement{SQL: replacer.Replace(strings.Replace(selectPage, "{ids}", selectIDs, 1)), Arguments: arguments}
 }

@@ -20,7 +20,8 @@ import (
 const cursorCondition = "(is_unresolved, updated_at, number) < (@is_unresolved, @updated_at, @number)"
 
 var ticketList = listquery.List{
-	Table: "tickets", View: "ticket_details", Order: "is_unresolved DESC, updated_at DESC, number DESC", ScanLimit: 2500,
+	Table: "tickets", View: "ticket_details", Order: "is_unresolved DESC, updated_at DESC, number DESC",
+	ScanLimit: 2500, ExtendedScanLimit: 25_000,
 }
 
 // Each condition has its own index in the list's order.
