@@ -5,12 +5,12 @@ import (
 	"strings"
 	"unicode/utf8"
 
-	"github.com/trustelem/zxcvbn"
 	"golang.org/x/crypto/bcrypt"
 	"golang.org/x/text/unicode/norm"
 
 	"github.com/covedesk/covedesk/server/internal/apperror"
 	"github.com/covedesk/covedesk/server/internal/auth/store"
+	"github.com/covedesk/covedesk/server/internal/commonpassword"
 )
 
 const (
@@ -18,8 +18,6 @@ const (
 	minimumPasswordLength = 8
 	// bcrypt ignores the bytes after this limit.
 	maximumPasswordBytes = 72
-	// zxcvbn gives a lower score to a password that takes under a million guesses.
-	minimumPasswordScore = 2
 )
 
 // normalizePassword makes "é" the same password on keyboards that compose it differently.
@@ -35,8 +33,8 @@ func validateNewPassword(user store.User, password string) error {
 	if len(normalized) > maximumPasswordBytes {
 		return apperror.NewInvalid(newPasswordField, "must be at most %d bytes, got %d", maximumPasswordBytes, len(normalized)).WithCode("password_too_long")
 	}
-	guessableWords := append(strings.Fields(user.DisplayName), user.Email, productName)
-	if zxcvbn.PasswordStrength(string(normalized), guessableWords).Score < minimumPasswordScore {
+	personalWords := append(strings.Fields(user.DisplayName), user.Email, productName)
+	if commonpassword.IsCommon(string(normalized), personalWords) {
 		return apperror.NewInvalid(newPasswordField, "must not be a common or predictable password").WithCode("password_too_common")
 	}
 	return nil
