@@ -10,7 +10,6 @@ import (
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
-	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
 )
 
@@ -36,7 +35,7 @@ func Open(ctx context.Context, databaseURL string) (*DB, error) {
 	poolConfig.ConnConfig.ConnectTimeout = connectTimeout
 	// JIT compilation takes longer than any query of this server.
 	poolConfig.ConnConfig.RuntimeParams["jit"] = "off"
-	poolConfig.AfterConnect = registerUTCTimestamps
+	poolConfig.AfterConnect = registerTypes
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
 	if err != nil {
 		return nil, fmt.Errorf("create connection pool: %w", err)
@@ -62,15 +61,6 @@ func (e *ConnectError) Error() string {
 
 func (e *ConnectError) Unwrap() error {
 	return e.Cause
-}
-
-func registerUTCTimestamps(_ context.Context, connection *pgx.Conn) error {
-	connection.TypeMap().RegisterType(&pgtype.Type{
-		Name:  "timestamptz",
-		OID:   pgtype.TimestamptzOID,
-		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
-	})
-	return nil
 }
 
 // Name returns the name of the connected database.
