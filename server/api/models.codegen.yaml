@@ -6,6 +6,7 @@ compatibility:
   always-prefix-enum-values: true
 output-options:
   name-normalizer: ToCamelCaseWithInitialisms
-  nullable-type: true
+  overlay:
+    path: models.overlay.yaml
   # Socket payload schemas have no HTTP operation.
   skip-prune: true

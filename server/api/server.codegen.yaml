@@ -8,4 +8,3 @@ additional-imports:
     alias: .
 output-options:
   name-normalizer: ToCamelCaseWithInitialisms
-  nullable-type: true

@@ -12,7 +12,6 @@ import (
 	"github.com/covedesk/covedesk/server/api"
 	"github.com/covedesk/covedesk/server/internal/attachment"
 	"github.com/covedesk/covedesk/server/internal/identity"
-	"github.com/covedesk/covedesk/server/internal/nullvalue"
 	"github.com/covedesk/covedesk/server/internal/ticket"
 )
 
@@ -58,9 +57,11 @@ func (s *ticketSeeder) replayTicket(ctx context.Context, sample sampleTicket) er
 func (s *ticketSeeder) createTicket(ctx context.Context, sample sampleTicket, owner identity.Actor) (api.Ticket, error) {
 	requesterID, groupID, firstMessage := s.customerIDs[sample.Requester], s.groupIDs[sample.Group], sample.Thread[0]
 	if sample.Channel == api.TicketChannelPhone {
-		return s.Tickets.CreateTicket(ctx, owner, api.TicketInput{
-			RequesterID: requesterID, Subject: sample.Subject, Body: firstMessage.Note, GroupID: nullvalue.FromPointer(groupID), IdempotencyKey: rand.Text(),
-		})
+		input := api.TicketInput{RequesterID: requesterID, Subject: sample.Subject, Body: firstMessage.Note, IdempotencyKey: rand.Text()}
+		if groupID != nil {
+			input.GroupID.Set(*groupID)
+		}
+		return s.Tickets.CreateTicket(ctx, owner, input)
 	}
 	message, err := s.buildCustomerMessage(ctx, requesterID, firstMessage)
 	if err != nil {

@@ -16,6 +16,7 @@ import (
 	"golang.org/x/time/rate"
 
 	"github.com/covedesk/covedesk/server/api"
+	"github.com/covedesk/covedesk/server/internal/nullvalue"
 )
 
 const (
@@ -91,7 +92,7 @@ func (l *writeLoad) listStoredBodies() (bodies []string) {
 				bodies = append(bodies, message.Body)
 			}
 		}
-		cursor, _ = page.NextCursor.Get()
+		cursor = nullvalue.GetOrZero(page.NextCursor)
 	}
 	return bodies
 }

@@ -31,7 +31,7 @@ func TestSLASetAppliesToTheNextTicket(t *testing.T) {
 	_, err := runCommand(t, server, "", "sla", "set", "--workspace", created.ID.String(), "--normal", "2h")
 
 	require.NoError(t, err)
-	assert.Equal(t, testserver.StartTime.Add(2*time.Hour), created.ReceiveTicket("Charged twice").SLADueAt.MustGet())
+	assert.Equal(t, new(testserver.StartTime.Add(2*time.Hour)), created.ReceiveTicket("Charged twice").SLADueAt)
 }
 
 func TestSLASetRefusesTargetOutOfRange(t *testing.T) {

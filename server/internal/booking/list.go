@@ -13,7 +13,6 @@ import (
 	"github.com/covedesk/covedesk/server/internal/booking/store"
 	"github.com/covedesk/covedesk/server/internal/database"
 	"github.com/covedesk/covedesk/server/internal/identity"
-	"github.com/covedesk/covedesk/server/internal/nullvalue"
 	"github.com/covedesk/covedesk/server/internal/schedule"
 )
 
@@ -80,13 +79,13 @@ func convertBooking(row store.BookingDetail) api.Booking {
 		AgentID:     row.AgentID,
 		CustomerID:  row.CustomerID,
 		Customer: api.Requester{
-			ID: row.CustomerID, Name: row.CustomerName, Email: row.CustomerEmail, Organization: nullvalue.FromPointer(row.CustomerOrganization),
+			ID: row.CustomerID, Name: row.CustomerName, Email: row.CustomerEmail, Organization: row.CustomerOrganization,
 		},
 		StartsAt:     row.StartsAt,
 		EndsAt:       row.EndsAt,
 		MeetingURL:   row.MeetingURL,
 		Provider:     deriveProvider(row.MeetingURL),
 		Status:       api.BookingStatus(row.Status),
-		CancelReason: nullvalue.FromPointer(row.CancelReason),
+		CancelReason: row.CancelReason,
 	}
 }

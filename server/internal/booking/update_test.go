@@ -40,7 +40,7 @@ func TestCancelStoresTheTrimmedReason(t *testing.T) {
 	cancelled := testserver.Decode[api.Booking](c.cancelBooking(c.agent.CreateBooking(noon), "  Customer asked\n"))
 
 	assert.Equal(t, api.BookingStatusCancelled, cancelled.Status)
-	assert.Equal(t, "Customer asked", cancelled.CancelReason.MustGet())
+	assert.Equal(t, new("Customer asked"), cancelled.CancelReason)
 }
 
 func TestReasonHas3To500CodePointsAfterTrimming(t *testing.T) {

@@ -9,7 +9,6 @@ import (
 	"github.com/covedesk/covedesk/server/api"
 	"github.com/covedesk/covedesk/server/internal/apperror"
 	"github.com/covedesk/covedesk/server/internal/chat/store"
-	"github.com/covedesk/covedesk/server/internal/cursor"
 	"github.com/covedesk/covedesk/server/internal/database"
 	"github.com/covedesk/covedesk/server/internal/event"
 	"github.com/covedesk/covedesk/server/internal/identity"
@@ -29,7 +28,7 @@ func (s *Service) ListChats(ctx context.Context, actor identity.Actor) (api.Chat
 	if err != nil {
 		return api.ChatList{}, err
 	}
-	list := api.ChatList{NextCursor: cursor.None, Closure: findClosure(chatWorkspace.Schedule, s.Clock.Now())}
+	list := api.ChatList{Closure: findClosure(chatWorkspace.Schedule, s.Clock.Now())}
 	if list.Items, err = s.loadChats(ctx, chatIDs); err != nil {
 		return api.ChatList{}, err
 	}

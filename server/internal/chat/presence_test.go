@@ -121,7 +121,7 @@ func TestVisitorListHasPagesOfFifty(t *testing.T) {
 	}
 
 	firstPage := testserver.Decode[api.VisitorList](f.admin.Get("/visitors"))
-	secondPage := testserver.Decode[api.VisitorList](f.admin.Get("/visitors?cursor=" + firstPage.NextCursor.MustGet()))
+	secondPage := testserver.Decode[api.VisitorList](f.admin.Get("/visitors?cursor=" + *firstPage.NextCursor))
 
 	assert.Len(t, firstPage.Items, 50)
 	require.Len(t, secondPage.Items, 1)

@@ -5,8 +5,6 @@ import (
 	"encoding/base64"
 	"encoding/json"
 
-	"github.com/oapi-codegen/nullable"
-
 	"github.com/covedesk/covedesk/server/internal/apperror"
 )
 
@@ -24,14 +22,11 @@ func Decode[Key any](encoded string, firstPageKey Key) (Key, error) {
 }
 
 // SplitPage takes the result of a query with LIMIT pageSize+1. It returns the page and the cursor
-// of the next page, which is null on the last page.
-func SplitPage[Row, Key any](rows []Row, pageSize int, getKey func(Row) Key) ([]Row, nullable.Nullable[string], error) {
+// of the next page, which is nil on the last page.
+func SplitPage[Row, Key any](rows []Row, pageSize int, getKey func(Row) Key) ([]Row, *string, error) {
 	if len(rows) <= pageSize {
-		return rows, None, nil
+		return rows, nil, nil
 	}
 	data, err := json.Marshal(getKey(rows[pageSize-1]))
-	return rows[:pageSize], nullable.NewNullableWithValue(base64.RawURLEncoding.EncodeToString(data)), err
+	return rows[:pageSize], new(base64.RawURLEncoding.EncodeToString(data)), err
 }
-
-// None is the nextCursor of a last page.
-var None = nullable.NewNullNullable[string]()

@@ -13,13 +13,14 @@ import (
 	"github.com/covedesk/covedesk/server/internal/customer/store"
 	"github.com/covedesk/covedesk/server/internal/database"
 	"github.com/covedesk/covedesk/server/internal/listquery"
-	"github.com/covedesk/covedesk/server/internal/nullvalue"
 	"github.com/covedesk/covedesk/server/internal/textinput"
 )
 
-const listScope = "workspace_id = @workspace_id AND (sort_name, id) > (@sort_name, @id)"
-
-var customerList = listquery.List{Table: "customers", View: "customer_details", Order: "sort_name, id", ScanLimit: 2000}
+// The search index has all of a workspace's customers in segment 0.
+var (
+	customerTable = listquery.Table{Name: "customers", View: "customer_details", Order: "sort_name, id", RowSegment: "0"}
+	customerList  = customerTable.NewList("workspace_id = @workspace_id AND (sort_name, id) > (@sort_name, @id)", "ARRAY[0]")
+)
 
 type sortKey struct {
 	SortName string
@@ -37,11 +38,12 @@ func (s *Service) GetCustomer(ctx context.Context, workspaceID, customerID uuid.
 
 // ListCustomers returns a page of the customers that match the search, by name.
 func (s *Service) ListCustomers(ctx context.Context, workspaceID uuid.UUID, parameters api.ListCustomersParams) (api.CustomerList, error) {
-	statement, err := BuildListStatement(workspaceID, parameters)
+	after, err := cursor.Decode(parameters.Cursor, sortKey{})
 	if err != nil {
 		return api.CustomerList{}, err
 	}
-	rows, err := listquery.SelectRows[store.CustomerDetail](ctx, s.DB, statement)
+	arguments := pgx.NamedArgs{"workspace_id": workspaceID, "sort_name": textinput.NormalizeText(after.SortName), "id": after.ID}
+	rows, err := listquery.SelectRows[store.CustomerDetail](ctx, s.DB, customerList.BuildStatement(arguments, parameters.Q))
 	if err != nil {
 		return api.CustomerList{}, fmt.Errorf("list customers of workspace %s: %w", workspaceID, err)
 	}
@@ -55,21 +57,14 @@ func (s *Service) ListCustomers(ctx context.Context, workspaceID uuid.UUID, para
 	return api.CustomerList{Items: customers, NextCursor: nextCursor}, err
 }
 
-// BuildListStatement returns the SQL that ListCustomers runs.
-func BuildListStatement(workspaceID uuid.UUID, parameters api.ListCustomersParams) (listquery.Statement, error) {
-	after, err := cursor.Decode(parameters.Cursor, sortKey{})
-	arguments := pgx.NamedArgs{"workspace_id": workspaceID, "sort_name": textinput.NormalizeText(after.SortName), "id": after.ID}
-	return customerList.BuildStatement(listScope, arguments, parameters.Q), err
-}
-
 func convertCustomer(row store.CustomerDetail) api.Customer {
 	return api.Customer{
 		ID:           row.ID,
 		WorkspaceID:  row.WorkspaceID,
 		Name:         row.Name,
 		Email:        row.Email,
-		Organization: nullvalue.FromPointer(row.Organization),
-		Phone:        nullvalue.FromPointer(row.Phone),
+		Organization: row.Organization,
+		Phone:        row.Phone,
 		TicketCount:  row.TicketCount,
 	}
 }

@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"net/http"
 	"net/url"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -34,6 +35,27 @@ func TestSearchMatchesNameAddressOrOrganization(t *testing.T) {
 	}
 }
 
+func TestSearchFindsCustomerBeyondTheScannedRows(t *testing.T) {
+	t.Parallel()
+	h := startHelpdesk(t)
+	_, err := h.DB.Exec(t.Context(), `
+		INSERT INTO customers (workspace_id, name, email)
+		SELECT $1, 'Alex Novak', row_index || '@novak.example' FROM generate_series(1, 2600) AS row_index`, h.customer.WorkspaceID)
+	require.NoError(t, err)
+
+	assert.Equal(t, []string{"Maya Okafor"}, listNames(listCustomers(h.agent, url.Values{"q": {"m okafor"}})))
+}
+
+func TestCustomerWithLongestFieldsIsSearchable(t *testing.T) {
+	t.Parallel()
+	h := startHelpdesk(t)
+	name := strings.Repeat("\uFDFA", 100)
+
+	h.agent.Post("/customers", map[string]string{"name": name, "organization": name, "email": "long@brightline.example"}).RequireStatus(http.StatusCreated)
+
+	assert.Equal(t, []string{name}, listNames(listCustomers(h.agent, url.Values{"q": {"وسلم"}})))
+}
+
 func TestOrderIgnoresCaseAndAccents(t *testing.T) {
 	t.Parallel()
 	h := startHelpdesk(t)
@@ -52,7 +74,7 @@ func TestSearchPagesThroughEqualNames(t *testing.T) {
 	}
 
 	firstPage := listCustomers(h.agent, url.Values{"q": {"novak"}})
-	secondPage := listCustomers(h.agent, url.Values{"q": {"novak"}, "cursor": {firstPage.NextCursor.MustGet()}})
+	secondPage := listCustomers(h.agent, url.Values{"q": {"novak"}, "cursor": {*firstPage.NextCursor}})
 
 	require.Len(t, secondPage.Items, 1)
 	assert.NotContains(t, firstPage.Items, secondPage.Items[0])
@@ -67,7 +89,7 @@ func TestHistoryPagesThroughTheCustomersTickets(t *testing.T) {
 	}
 
 	firstPage := testserver.Decode[api.TicketList](h.agent.Get(h.getCustomerPath() + "/tickets"))
-	secondPage := testserver.Decode[api.TicketList](h.agent.Get(h.getCustomerPath() + "/tickets?cursor=" + firstPage.NextCursor.MustGet()))
+	secondPage := testserver.Decode[api.TicketList](h.agent.Get(h.getCustomerPath() + "/tickets?cursor=" + *firstPage.NextCursor))
 
 	require.Len(t, secondPage.Items, 1)
 	assert.Equal(t, "Ticket 0", secondPage.Items[0].Subject)

@@ -5,7 +5,6 @@ import (
 	"strings"
 	"testing"
 
-	"github.com/oapi-codegen/nullable"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -68,7 +67,7 @@ func TestUpdateChangesOnlyTheGivenFields(t *testing.T) {
 	h := startHelpdesk(t)
 	expected := h.customer
 	expected.Name = "Maya Lindqvist"
-	expected.Phone = nullable.NewNullNullable[string]()
+	expected.Phone = nil
 
 	updated := testserver.Decode[api.Customer](h.agent.Patch(h.getCustomerPath(), map[string]any{"name": "Maya Lindqvist", "phone": " "}))
 
@@ -86,7 +85,7 @@ func TestPhoneIsAcceptedAsTyped(t *testing.T) {
 	} {
 		updated := testserver.Decode[api.Customer](h.agent.Patch(h.getCustomerPath(), map[string]any{"phone": typed}))
 
-		assert.Equal(t, expected, updated.Phone.MustGet())
+		assert.Equal(t, new(expected), updated.Phone)
 	}
 }
 

@@ -2,18 +2,16 @@ package httpapi
 
 import (
 	"context"
-
-	"github.com/covedesk/covedesk/server/internal/cursor"
 )
 
 func (h *handlers) ListBookings(ctx context.Context, request ListBookingsRequestObject) (ListBookingsResponseObject, error) {
 	bookings, err := h.Bookings.ListBookings(ctx, getActor(ctx), request.Params)
-	return ListBookings200JSONResponse{Items: bookings, NextCursor: cursor.None}, err
+	return ListBookings200JSONResponse{Items: bookings}, err
 }
 
 func (h *handlers) ListSlots(ctx context.Context, _ ListSlotsRequestObject) (ListSlotsResponseObject, error) {
 	slots, err := h.Bookings.ListFreeSlots(ctx, getActor(ctx))
-	return ListSlots200JSONResponse{Items: slots, NextCursor: cursor.None}, err
+	return ListSlots200JSONResponse{Items: slots}, err
 }
 
 func (h *handlers) GetBookingDefaults(ctx context.Context, _ GetBookingDefaultsRequestObject) (GetBookingDefaultsResponseObject, error) {

@@ -2,8 +2,6 @@ package httpapi
 
 import (
 	"context"
-
-	"github.com/covedesk/covedesk/server/internal/cursor"
 )
 
 func (h *handlers) ListChats(ctx context.Context, _ ListChatsRequestObject) (ListChatsResponseObject, error) {
@@ -23,7 +21,7 @@ func (h *handlers) GetChat(ctx context.Context, request GetChatRequestObject) (G
 
 func (h *handlers) ListChatMessages(ctx context.Context, request ListChatMessagesRequestObject) (ListChatMessagesResponseObject, error) {
 	messages, err := h.Chats.ListMessages(ctx, getActor(ctx).WorkspaceID, request.ID)
-	return ListChatMessages200JSONResponse{Items: messages, NextCursor: cursor.None}, err
+	return ListChatMessages200JSONResponse{Items: messages}, err
 }
 
 func (h *handlers) MarkChatRead(ctx context.Context, request MarkChatReadRequestObject) (MarkChatReadResponseObject, error) {

@@ -2,8 +2,6 @@ package httpapi
 
 import (
 	"context"
-
-	"github.com/covedesk/covedesk/server/internal/cursor"
 )
 
 func (h *handlers) SignOut(ctx context.Context, _ SignOutRequestObject) (SignOutResponseObject, error) {
@@ -13,7 +11,7 @@ func (h *handlers) SignOut(ctx context.Context, _ SignOutRequestObject) (SignOut
 
 func (h *handlers) ListSessions(ctx context.Context, _ ListSessionsRequestObject) (ListSessionsResponseObject, error) {
 	sessions, err := h.Auth.ListSessions(ctx, getActor(ctx))
-	return ListSessions200JSONResponse{Items: sessions, NextCursor: cursor.None}, err
+	return ListSessions200JSONResponse{Items: sessions}, err
 }
 
 func (h *handlers) RevokeOtherSessions(ctx context.Context, _ RevokeOtherSessionsRequestObject) (RevokeOtherSessionsResponseObject, error) {

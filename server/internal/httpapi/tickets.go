@@ -2,8 +2,6 @@ package httpapi
 
 import (
 	"context"
-
-	"github.com/covedesk/covedesk/server/internal/cursor"
 )
 
 func (h *handlers) ListTickets(ctx context.Context, request ListTicketsRequestObject) (ListTicketsResponseObject, error) {
@@ -32,7 +30,7 @@ func (h *handlers) MarkTicketRead(ctx context.Context, request MarkTicketReadReq
 
 func (h *handlers) ListTags(ctx context.Context, _ ListTagsRequestObject) (ListTagsResponseObject, error) {
 	tags, err := h.Tickets.ListTags(ctx, getActor(ctx).WorkspaceID)
-	return ListTags200JSONResponse{Items: tags, NextCursor: cursor.None}, err
+	return ListTags200JSONResponse{Items: tags}, err
 }
 
 func (h *handlers) ListMessages(ctx context.Context, request ListMessagesRequestObject) (ListMessagesResponseObject, error) {

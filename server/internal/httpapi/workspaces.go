@@ -2,26 +2,24 @@ package httpapi
 
 import (
 	"context"
-
-	"github.com/covedesk/covedesk/server/internal/cursor"
 )
 
 func (h *handlers) ListMemberships(ctx context.Context, _ ListMembershipsRequestObject) (ListMembershipsResponseObject, error) {
 	memberships, err := h.Workspaces.ListMemberships(ctx, getActor(ctx).UserID)
-	return ListMemberships200JSONResponse{Items: memberships, NextCursor: cursor.None}, err
+	return ListMemberships200JSONResponse{Items: memberships}, err
 }
 
 func (h *handlers) ListMembers(ctx context.Context, _ ListMembersRequestObject) (ListMembersResponseObject, error) {
 	members, err := h.Workspaces.ListMembers(ctx, getActor(ctx).WorkspaceID)
-	return ListMembers200JSONResponse{Items: members, NextCursor: cursor.None}, err
+	return ListMembers200JSONResponse{Items: members}, err
 }
 
 func (h *handlers) ListGroups(ctx context.Context, _ ListGroupsRequestObject) (ListGroupsResponseObject, error) {
 	groups, err := h.Workspaces.ListGroups(ctx, getActor(ctx).WorkspaceID)
-	return ListGroups200JSONResponse{Items: groups, NextCursor: cursor.None}, err
+	return ListGroups200JSONResponse{Items: groups}, err
 }
 
 func (h *handlers) ListMacros(ctx context.Context, _ ListMacrosRequestObject) (ListMacrosResponseObject, error) {
 	macros, err := h.Workspaces.ListMacros(ctx, getActor(ctx).WorkspaceID)
-	return ListMacros200JSONResponse{Items: macros, NextCursor: cursor.None}, err
+	return ListMacros200JSONResponse{Items: macros}, err
 }

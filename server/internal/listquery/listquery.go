@@ -1,12 +1,13 @@
-// Package listquery builds the SQL for one page of a searchable list. Its shape depends on the number of
-// search words, which sqlc cannot express. Only constants enter the SQL text; user input is always an argument.
+// Package listquery builds the SQL for one page of a searchable list, which sqlc could express only once per
+// table and filter. Only constants enter the SQL text; user input is always an argument.
 package listquery
 
 import (
 	"context"
-	"fmt"
 	"maps"
+	"reflect"
 	"slices"
+	"strconv"
 	"strings"
 	"unicode"
 
@@ -15,51 +16,60 @@ import (
 	"github.com/covedesk/covedesk/server/internal/database"
 )
 
-// PageSize is the number of rows in a page. A statement returns one more if there is a next page.
-const PageSize = 25
+const (
+	// PageSize is the number of rows in a page. A statement returns one more if there is a next page.
+	PageSize = 25
+	// scanLimit is the number of leading rows that a search reads before it uses the search index.
+	scanLimit = 2500
+)
 
 const selectPage = `SELECT * FROM {view} WHERE id = ANY (ARRAY({ids})) ORDER BY {order}`
 
-const selectListedIDs = `SELECT id FROM {table} WHERE {scope} ORDER BY {order} LIMIT {limit}`
+const selectListedIDs = `SELECT id FROM {table} WHERE {condition} ORDER BY {order} LIMIT {limit}`
 
-// A frequent word fills the page from the list's leading rows. With three matches there, the extended
-// scan probably fills it. The trigram index, which returns every match in no order, is read only if that
-// fails and the list has more rows. OFFSET 0 keeps the planner on that index.
-// The sub-selects hide scanLimit from the planner, which sorts a whole list that it expects to be shorter.
+// A frequent word fills the page from the list's leading rows. If it does not and the list has more rows, the
+// search index is read. That index returns matches in no order, so it is read one segment at a time until the
+// page is full. The sub-selects hide scanLimit from the planner, which sorts a whole list that it expects to be
+// shorter. OFFSET 0 keeps the planner on the search index.
 const selectMatchingIDs = `
-WITH sampled_matches AS (
-  SELECT id FROM (SELECT * FROM {table} WHERE {scope} ORDER BY {order} LIMIT (SELECT {scanLimit})) AS leading_rows
-  WHERE {match} ORDER BY {order} LIMIT {limit}
+WITH search AS MATERIALIZED (
+  SELECT build_search_patterns(@words) AS patterns
 ), leading_matches AS (
-  SELECT id FROM sampled_matches
-  UNION (
-    SELECT id FROM (
-      SELECT * FROM {table} WHERE {scope} ORDER BY {order}
-      LIMIT (SELECT CASE WHEN count(*) >= 3 AND count(*) < {limit} THEN {extendedScanLimit} ELSE 0 END FROM sampled_matches)
-    ) AS extended_rows
-    WHERE {match} ORDER BY {order} LIMIT {limit}
-  )
+  SELECT id FROM (SELECT * FROM {table} WHERE {condition} ORDER BY {order} LIMIT (SELECT {scanLimit})) AS leading_rows
+  WHERE search_text LIKE ALL ((SELECT patterns FROM search)::text[]) ORDER BY {order} LIMIT {limit}
 ), indexed_matches AS (
-  SELECT id FROM (SELECT * FROM {table} WHERE workspace_id = @workspace_id AND {match} OFFSET 0) AS matching_rows
-  WHERE {scope} ORDER BY {order} LIMIT {limit}
+  SELECT id FROM unnest({segments}) WITH ORDINALITY AS segments (segment, segment_index), LATERAL (
+    SELECT id FROM (
+      SELECT * FROM {table}
+      WHERE build_search_keys(workspace_id, {rowSegment}, ARRAY[search_text])
+        @> build_search_keys(@workspace_id, segment, (SELECT patterns FROM search))
+      OFFSET 0
+    ) AS candidate_rows
+    WHERE {condition} AND search_text LIKE ALL ((SELECT patterns FROM search)::text[]) ORDER BY {order} LIMIT {limit}
+  ) AS segment_matches
+  ORDER BY segment_index LIMIT {limit}
 )
 SELECT id FROM leading_matches
 UNION ALL
 SELECT id FROM indexed_matches
 WHERE (SELECT count(*) FROM leading_matches) < {limit}
-  AND (SELECT true FROM {table} WHERE {scope} ORDER BY {order} OFFSET (SELECT {scanLimit}) LIMIT 1)`
+  AND (SELECT true FROM {table} WHERE {condition} ORDER BY {order} OFFSET (SELECT {scanLimit}) LIMIT 1)`
 
-// List describes a table with the columns id, workspace_id and search_text.
-type List struct {
-	Table string
+// Table describes a table with the columns id, workspace_id and search_text, and an index on build_search_keys.
+type Table struct {
+	Name string
 	// View has the columns of the result.
 	View string
-	// Order is an ORDER BY list that an index of Table provides.
+	// Order is an ORDER BY list that an index of the table provides.
 	Order string
-	// ScanLimit is the number of leading rows that a search samples before it scans further or uses the trigram index.
-	ScanLimit int
-	// ExtendedScanLimit is the length of that further scan. It is 0 for a list whose matches cluster, as names do.
-	ExtendedScanLimit int
+	// RowSegment is the segment expression of the search index.
+	RowSegment string
+}
+
+// List selects pages of the rows that satisfy one condition.
+type List struct {
+	pageSQL   string
+	searchSQL string
 }
 
 // Statement is SQL with its arguments.
@@ -68,19 +78,26 @@ type Statement struct {
 	Arguments pgx.NamedArgs
 }
 
-// BuildStatement selects the first rows that satisfy the SQL condition scope and contain every word of
-// searchText. A search needs the argument workspace_id.
-func (l List) BuildStatement(scope string, arguments pgx.NamedArgs, searchText string) Statement {
-	arguments = maps.Clone(arguments)
-	selectIDs, match := selectListedIDs, ""
-	if strings.TrimSpace(searchText) != "" {
-		selectIDs, match = selectMatchingIDs, buildMatchCondition(splitWords(searchText), arguments)
-	}
+// NewList takes two SQL expressions. segments is an array of the segments that can hold the list's rows, in list order.
+func (t Table) NewList(condition, segments string) List {
 	replacer := strings.NewReplacer(
-		"{table}", l.Table, "{view}", l.View, "{order}", l.Order, "{scope}", scope, "{match}", match,
-		"{limit}", fmt.Sprint(PageSize+1), "{scanLimit}", fmt.Sprint(l.ScanLimit), "{extendedScanLimit}", fmt.Sprint(l.ExtendedScanLimit),
+		"{table}", t.Name, "{view}", t.View, "{order}", t.Order, "{rowSegment}", t.RowSegment, "{condition}", condition,
+		"{segments}", segments, "{limit}", strconv.Itoa(PageSize+1), "{scanLimit}", strconv.Itoa(scanLimit),
 	)
-	return Statement{SQL: replacer.Replace(strings.Replace(selectPage, "{ids}", selectIDs, 1)), Arguments: arguments}
+	buildSQL := func(selectIDs string) string {
+		return replacer.Replace(strings.Replace(selectPage, "{ids}", selectIDs, 1))
+	}
+	return List{pageSQL: buildSQL(selectListedIDs), searchSQL: buildSQL(selectMatchingIDs)}
+}
+
+// BuildStatement selects the first rows that contain every word of searchText. A search needs the argument workspace_id.
+func (l List) BuildStatement(arguments pgx.NamedArgs, searchText string) Statement {
+	if strings.TrimSpace(searchText) == "" {
+		return Statement{SQL: l.pageSQL, Arguments: arguments}
+	}
+	arguments = maps.Clone(arguments)
+	arguments["words"] = splitWords(searchText)
+	return Statement{SQL: l.searchSQL, Arguments: arguments}
 }
 
 // SelectRows runs statement. Row has one field for each column of the view, in the same order.
@@ -89,21 +106,18 @@ func SelectRows[Row any](ctx context.Context, db *database.DB, statement Stateme
 	if err != nil {
 		return nil, err
 	}
-	return pgx.CollectRows(rows, pgx.RowToStructByPos[Row])
-}
-
-// buildMatchCondition adds each word to arguments. The sub-select computes a pattern once, not once per row.
-func buildMatchCondition(words []string, arguments pgx.NamedArgs) string {
-	if len(words) == 0 {
-		return "false"
+	// pgx.RowToStructByPos would collect the field addresses again for each row.
+	var row Row
+	var fieldAddresses []any
+	for _, field := range reflect.ValueOf(&row).Elem().Fields() {
+		fieldAddresses = append(fieldAddresses, field.Addr().Interface())
 	}
-	conditions := make([]string, len(words))
-	for index, word := range words {
-		name := fmt.Sprintf("word_%d", index)
-		arguments[name] = word
-		conditions[index] = "search_text LIKE (SELECT build_search_pattern(@" + name + "))"
-	}
-	return strings.Join(conditions, " AND ")
+	page := make([]Row, 0, PageSize+1)
+	_, err = pgx.ForEachRow(rows, fieldAddresses, func() error {
+		page = append(page, row)
+		return nil
+	})
+	return page, err
 }
 
 func splitWords(text string) []string {

@@ -35,7 +35,7 @@ func TestNewTicketGetsTheDefaultGroup(t *testing.T) {
 
 	ticket := h.importFixture("gmail-new").Ticket
 
-	assert.Equal(t, group.ID, ticket.GroupID.MustGet())
+	assert.Equal(t, new(group.ID), ticket.GroupID)
 }
 
 func TestSameMessageIDTwiceIsOneMessage(t *testing.T) {

@@ -5,7 +5,6 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
-	"github.com/oapi-codegen/nullable"
 
 	"github.com/covedesk/covedesk/server/api"
 	"github.com/covedesk/covedesk/server/internal/database"
@@ -64,8 +63,6 @@ func (s *Service) buildPrefsResponse(p prefs) api.NotificationPrefs {
 		Mentioned:          p.Mentioned,
 		SLARisk:            p.SLARisk,
 		NewChat:            p.NewChat,
-		QuietStart:         nullable.NewNullNullable[string](),
-		QuietEnd:           nullable.NewNullNullable[string](),
 		LastQuietStart:     p.QuietStart,
 		LastQuietEnd:       p.QuietEnd,
 		QuietWeekdays:      p.QuietWeekdays,
@@ -78,8 +75,7 @@ func (s *Service) buildPrefsResponse(p prefs) api.NotificationPrefs {
 		HasPushGateway:     s.hasGateway(),
 	}
 	if p.HasQuietHours {
-		response.QuietStart.Set(p.QuietStart)
-		response.QuietEnd.Set(p.QuietEnd)
+		response.QuietStart, response.QuietEnd = &p.QuietStart, &p.QuietEnd
 	}
 	if p.isPaused(now) {
 		response.PausedUntil = p.PausedUntil

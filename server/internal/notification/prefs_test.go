@@ -78,8 +78,8 @@ func TestChangingOneTimeKeepsTheOther(t *testing.T) {
 
 	prefs := f.agent.UpdateNotificationPrefs(fields{"quietEnd": "06:30"})
 
-	assert.Equal(t, "22:00", prefs.QuietStart.MustGet())
-	assert.Equal(t, "06:30", prefs.QuietEnd.MustGet())
+	assert.Equal(t, new("22:00"), prefs.QuietStart)
+	assert.Equal(t, new("06:30"), prefs.QuietEnd)
 }
 
 func TestSwitchingQuietHoursOffKeepsTheLastWindow(t *testing.T) {

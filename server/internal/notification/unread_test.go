@@ -23,13 +23,13 @@ func TestListIsPagedNewestFirst(t *testing.T) {
 	}
 
 	firstPage := testserver.Decode[api.NotificationList](f.agent.Get("/notifications"))
-	lastPage := testserver.Decode[api.NotificationList](f.agent.Get("/notifications?cursor=" + firstPage.NextCursor.MustGet()))
+	lastPage := testserver.Decode[api.NotificationList](f.agent.Get("/notifications?cursor=" + *firstPage.NextCursor))
 
 	require.Len(t, firstPage.Items, 25)
 	require.Len(t, lastPage.Items, 5)
 	assert.Equal(t, 30, firstPage.Items[0].TicketNumber)
 	assert.Equal(t, 5, lastPage.Items[0].TicketNumber)
-	assert.True(t, lastPage.NextCursor.IsNull())
+	assert.Nil(t, lastPage.NextCursor)
 }
 
 func TestListIsScopedToUserAndWorkspace(t *testing.T) {

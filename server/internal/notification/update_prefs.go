@@ -5,13 +5,13 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
-	"github.com/oapi-codegen/nullable"
 
 	"github.com/covedesk/covedesk/server/api"
 	"github.com/covedesk/covedesk/server/internal/apperror"
 	"github.com/covedesk/covedesk/server/internal/database"
 	"github.com/covedesk/covedesk/server/internal/event"
 	"github.com/covedesk/covedesk/server/internal/notification/store"
+	"github.com/covedesk/covedesk/server/internal/nullvalue"
 )
 
 // UpdatePrefs applies changes, and sends the result to the user's other devices.
@@ -45,7 +45,7 @@ func (s *Service) loadChangedPrefs(ctx context.Context, userID uuid.UUID, change
 	assignIfPresent(&stored.SLARisk, changes.SLARisk)
 	assignIfPresent(&stored.NewChat, changes.NewChat)
 	assignIfPresent(&stored.QuietWeekdays, changes.QuietWeekdays)
-	stored.PinnedTimezone = mergeNullable(stored.PinnedTimezone, changes.QuietTz)
+	stored.PinnedTimezone = nullvalue.ApplyChange(stored.PinnedTimezone, changes.QuietTz)
 	if err := applyWindowChanges(&stored, changes); err != nil {
 		return prefs{}, err
 	}
@@ -61,7 +61,7 @@ func applyWindowChanges(stored *store.NotificationPref, changes api.Notification
 	if stored.HasQuietHours {
 		start, end = &stored.QuietStart, &stored.QuietEnd
 	}
-	start, end = mergeNullable(start, changes.QuietStart), mergeNullable(end, changes.QuietEnd)
+	start, end = nullvalue.ApplyChange(start, changes.QuietStart), nullvalue.ApplyChange(end, changes.QuietEnd)
 	switch {
 	case start == nil && end == nil:
 		stored.HasQuietHours = false
@@ -90,16 +90,5 @@ func normalizeMidnight(end string) string {
 func assignIfPresent[Value any](target, change *Value) {
 	if change != nil {
 		*target = *change
-	}
-}
-
-func mergeNullable(current *string, change nullable.Nullable[string]) *string {
-	switch {
-	case !change.IsSpecified():
-		return current
-	case change.IsNull():
-		return nil
-	default:
-		return new(change.MustGet())
 	}
 }

@@ -1,21 +1,25 @@
-// Package nullvalue converts between the database's pointers and the API's nullable values.
+// Package nullvalue reads the nullable fields of the API models.
 package nullvalue
 
-import "github.com/oapi-codegen/nullable"
+import (
+	"cmp"
 
-// FromPointer returns null for a nil pointer.
-func FromPointer[Value any](pointer *Value) nullable.Nullable[Value] {
-	if pointer == nil {
-		return nullable.NewNullNullable[Value]()
+	"github.com/oapi-codegen/nullable"
+)
+
+// ApplyChange returns current for an absent field, nil for a null field, and otherwise the field's value.
+func ApplyChange[Value any](current *Value, change nullable.Nullable[Value]) *Value {
+	switch {
+	case !change.IsSpecified():
+		return current
+	case change.IsNull():
+		return nil
+	default:
+		return new(change.MustGet())
 	}
-	return nullable.NewNullableWithValue(*pointer)
 }
 
-// ToPointer returns nil for a null or absent field.
-func ToPointer[Value any](field nullable.Nullable[Value]) *Value {
-	value, err := field.Get()
-	if err != nil {
-		return nil
-	}
-	return &value
+// GetOrZero returns the zero value for a nil pointer.
+func GetOrZero[Value any](pointer *Value) Value {
+	return *cmp.Or(pointer, new(Value))
 }

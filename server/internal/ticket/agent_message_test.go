@@ -163,7 +163,7 @@ func TestThreadIsPagedFromTheNewestMessage(t *testing.T) {
 	}
 
 	firstPage := testserver.Decode[api.MessageList](h.agent.Get(h.getTicketPath() + "/messages"))
-	secondPage := testserver.Decode[api.MessageList](h.agent.Get(h.getTicketPath() + "/messages?cursor=" + firstPage.NextCursor.MustGet()))
+	secondPage := testserver.Decode[api.MessageList](h.agent.Get(h.getTicketPath() + "/messages?cursor=" + *firstPage.NextCursor))
 
 	assert.Equal(t, "Note 25", firstPage.Items[0].Body)
 	assert.Equal(t, []string{"Note 0", "Could you take a look?"}, listBodies(secondPage.Items))

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"github.com/covedesk/covedesk/server/api"
+	"github.com/covedesk/covedesk/server/internal/nullvalue"
 	"github.com/covedesk/covedesk/server/internal/ticket/store"
 )
 
@@ -40,9 +41,9 @@ func (s *Service) addChangeEntry(ctx context.Context, saved api.Ticket, changes 
 	for index, change := range changes {
 		switch change.Field {
 		case api.PropertyChangeFieldAssignee:
-			changes[index].Value, _ = saved.AssigneeName.Get()
+			changes[index].Value = nullvalue.GetOrZero(saved.AssigneeName)
 		case api.PropertyChangeFieldGroup:
-			changes[index].Value, _ = saved.GroupName.Get()
+			changes[index].Value = nullvalue.GetOrZero(saved.GroupName)
 		}
 	}
 	entry := store.CreateMessageParams{WorkspaceID: saved.WorkspaceID, TicketID: saved.ID, Kind: string(api.MessageKindChange), AgentID: agentID}

@@ -55,7 +55,7 @@ func TestCreatedTicketHasTheGivenProperties(t *testing.T) {
 
 	assert.Equal(t, api.TicketPriorityHigh, created.Priority)
 	assert.Equal(t, []string{"vip"}, created.Tags)
-	assert.Equal(t, "Billing", created.GroupName.MustGet())
+	assert.Equal(t, new("Billing"), created.GroupName)
 }
 
 func TestTicketCreatedForColleagueNotifiesThem(t *testing.T) {

@@ -55,11 +55,11 @@ func TestNewTicketDoesNotShiftTheNextPage(t *testing.T) {
 	firstPage := h.agent.ListTickets("")
 	h.workspace.ReceiveTicket("Newest")
 
-	secondPage := h.agent.ListTickets("cursor=" + firstPage.NextCursor.MustGet())
+	secondPage := h.agent.ListTickets("cursor=" + *firstPage.NextCursor)
 
 	assert.Len(t, firstPage.Items, 25)
 	assert.Equal(t, []string{"Ticket 0", "Charged twice"}, listSubjects(secondPage))
-	assert.True(t, secondPage.NextCursor.IsNull())
+	assert.Nil(t, secondPage.NextCursor)
 }
 
 func TestMalformedCursorIsRefused(t *testing.T) {

@@ -28,12 +28,8 @@ func applyChanges(ticket store.Ticket, changes api.TicketChanges, actor identity
 	if changes.Priority != nil {
 		changed.Priority = string(*changes.Priority)
 	}
-	if changes.AssigneeID.IsSpecified() {
-		changed.AssigneeID = nullvalue.ToPointer(changes.AssigneeID)
-	}
-	if changes.GroupID.IsSpecified() {
-		changed.GroupID = nullvalue.ToPointer(changes.GroupID)
-	}
+	changed.AssigneeID = nullvalue.ApplyChange(ticket.AssigneeID, changes.AssigneeID)
+	changed.GroupID = nullvalue.ApplyChange(ticket.GroupID, changes.GroupID)
 	if changes.Tags != nil {
 		changed.Tags = normalizeTags(*changes.Tags)
 	}

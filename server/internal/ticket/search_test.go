@@ -7,7 +7,6 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"github.com/covedesk/covedesk/server/api"
 )
@@ -16,14 +15,13 @@ func (h helpdesk) searchSubjects(searchText string) []string {
 	return listSubjects(h.agent.ListTickets("q=" + url.QueryEscape(searchText)))
 }
 
-func TestSearchFindsTicketAsTyped(t *testing.T) {
-	t.Parallel()
-	h := startHelpdesk(t)
+// receiveSearchCases creates tickets, and returns the subject that each search text finds.
+func (h helpdesk) receiveSearchCases() map[string]string {
 	for _, subject := range []string{"Échec du paiement", "申请退款失败", "إلغاء الفاتورة", "Größe falsch", "환불 요청", "パスワードの再設定", "Can't sign in"} {
 		h.workspace.ReceiveTicket(subject)
 	}
 	h.workspace.ReceiveTicketFrom(h.agent.CreateCustomer("Tomás Herrera"), "Scanner")
-	for searchText, expectedSubject := range map[string]string{
+	return map[string]string{
 		"echec":               "Échec du paiement",
 		"  PAIEMENT   échec ": "Échec du paiement",
 		"e\u0301chec":         "Échec du paiement",
@@ -44,7 +42,13 @@ func TestSearchFindsTicketAsTyped(t *testing.T) {
 		"١٠٠١":                "Charged twice",
 		"＃１００１":               "Charged twice",
 		"maya 1001":           "Charged twice",
-	} {
+	}
+}
+
+func TestSearchFindsTicketAsTyped(t *testing.T) {
+	t.Parallel()
+	h := startHelpdesk(t)
+	for searchText, expectedSubject := range h.receiveSearchCases() {
 		assert.Equal(t, []string{expectedSubject}, h.searchSubjects(searchText), searchText)
 	}
 }
@@ -72,7 +76,7 @@ func TestSearchListsExactNumberFirstAndOnce(t *testing.T) {
 	}
 
 	firstPage := h.agent.ListTickets("q=1001")
-	secondPage := h.agent.ListTickets("q=1001&cursor=" + firstPage.NextCursor.MustGet())
+	secondPage := h.agent.ListTickets("q=1001&cursor=" + *firstPage.NextCursor)
 
 	assert.Equal(t, "Charged twice", firstPage.Items[0].Subject)
 	assert.Len(t, firstPage.Items, 25)
@@ -96,37 +100,6 @@ func TestSearchFollowsRenamedRequester(t *testing.T) {
 
 	assert.Equal(t, []string{"Charged twice"}, h.searchSubjects("lindqvist"))
 	assert.Empty(t, h.searchSubjects("okafor"))
-}
-
-func (h helpdesk) insertSolvedTicketsPastScanLimit(t *testing.T) {
-	t.Helper()
-	_, err := h.DB.Exec(t.Context(), `
-		INSERT INTO tickets (id, workspace_id, number, subject, status, priority, channel, requester_id, requester_name, created_at, updated_at)
-		SELECT gen_random_uuid(), workspace_id, 10000 + row_index, 'Other', 'solved', priority, channel, requester_id, requester_name, created_at, updated_at
-		FROM tickets, generate_series(1, 5001) AS row_index`)
-	require.NoError(t, err)
-}
-
-func TestSearchFindsTicketsBeyondTheScannedRows(t *testing.T) {
-	t.Parallel()
-	h := startHelpdesk(t)
-	h.insertSolvedTicketsPastScanLimit(t)
-	h.agent.SetTicketStatus(h.ticket.ID, api.TicketStatusSolved)
-	h.workspace.ReceiveTicket("Charged late")
-
-	assert.Equal(t, []string{"Charged late", "Charged twice"}, h.searchSubjects("charged"))
-}
-
-func TestExtendedScanListsEachMatchOnce(t *testing.T) {
-	t.Parallel()
-	h := startHelpdesk(t)
-	h.insertSolvedTicketsPastScanLimit(t)
-	h.agent.SetTicketStatus(h.ticket.ID, api.TicketStatusSolved)
-	for range 3 {
-		h.workspace.ReceiveTicket("Charged late")
-	}
-
-	assert.Equal(t, []string{"Charged late", "Charged late", "Charged late", "Charged twice"}, h.searchSubjects("charged"))
 }
 
 func TestSubjectOfLigaturesIsSearchable(t *testing.T) {

@@ -28,7 +28,7 @@ func TestDueTimeCountsWorkingHoursOfThePriorityFromTheMessage(t *testing.T) {
 	for priority, expectedDelay := range map[api.TicketPriority]time.Duration{"urgent": time.Hour, "high": 4 * time.Hour, "normal": 24 * time.Hour, "low": 72 * time.Hour} {
 		updated := h.agent.UpdateTicket(h.ticket.ID, api.TicketChanges{Priority: &priority})
 
-		assert.Equal(t, testserver.StartTime.Add(expectedDelay), updated.SLADueAt.MustGet(), priority)
+		assert.Equal(t, new(testserver.StartTime.Add(expectedDelay)), updated.SLADueAt, priority)
 	}
 }
 
@@ -38,14 +38,14 @@ func TestPublicReplyClearsSLA(t *testing.T) {
 
 	h.agent.Reply(h.ticket.ID, "Refunded.")
 
-	assert.True(t, h.agent.GetTicket(h.ticket.ID).SLADueAt.IsNull())
+	assert.Nil(t, h.agent.GetTicket(h.ticket.ID).SLADueAt)
 }
 
 func TestSolvingClearsSLA(t *testing.T) {
 	t.Parallel()
 	h := startHelpdesk(t)
 
-	assert.True(t, h.agent.SetTicketStatus(h.ticket.ID, api.TicketStatusSolved).SLADueAt.IsNull())
+	assert.Nil(t, h.agent.SetTicketStatus(h.ticket.ID, api.TicketStatusSolved).SLADueAt)
 }
 
 func TestNoteKeepsSLA(t *testing.T) {
@@ -54,7 +54,7 @@ func TestNoteKeepsSLA(t *testing.T) {
 
 	h.agent.AddNote(h.ticket.ID, "Checking")
 
-	assert.Equal(t, normalDueTime, h.agent.GetTicket(h.ticket.ID).SLADueAt.MustGet())
+	assert.Equal(t, new(normalDueTime), h.agent.GetTicket(h.ticket.ID).SLADueAt)
 }
 
 func TestSecondCustomerMessageDoesNotPostponeSLA(t *testing.T) {
@@ -62,7 +62,7 @@ func TestSecondCustomerMessageDoesNotPostponeSLA(t *testing.T) {
 	h := startHelpdesk(t)
 	h.FakeClock.Advance(time.Hour)
 
-	assert.Equal(t, normalDueTime, h.workspace.ReceiveReply(h.ticket, "Any news?").SLADueAt.MustGet())
+	assert.Equal(t, new(normalDueTime), h.workspace.ReceiveReply(h.ticket, "Any news?").SLADueAt)
 }
 
 func TestCustomerMessageAfterReplyStartsNewSLA(t *testing.T) {
@@ -71,7 +71,7 @@ func TestCustomerMessageAfterReplyStartsNewSLA(t *testing.T) {
 	h.agent.Reply(h.ticket.ID, "Which card?")
 	h.FakeClock.Advance(time.Hour)
 
-	assert.Equal(t, normalDueTime.Add(time.Hour), h.workspace.ReceiveReply(h.ticket, "The Visa.").SLADueAt.MustGet())
+	assert.Equal(t, new(normalDueTime.Add(time.Hour)), h.workspace.ReceiveReply(h.ticket, "The Visa.").SLADueAt)
 }
 
 func TestWorkspaceWithEveryDayClosedHasNoSLA(t *testing.T) {
@@ -79,7 +79,7 @@ func TestWorkspaceWithEveryDayClosedHasNoSLA(t *testing.T) {
 	h := startHelpdesk(t)
 	require.NoError(t, h.Workspaces.UpdateWorkingHours(t.Context(), h.workspace.ID, testserver.Timezone, api.WorkingHours{}))
 
-	assert.True(t, h.workspace.ReceiveTicket("Closed all week").SLADueAt.IsNull())
+	assert.Nil(t, h.workspace.ReceiveTicket("Closed all week").SLADueAt)
 }
 
 func TestAssigneeIsNotifiedThirtyMinutesBeforeDueTime(t *testing.T) {

@@ -15,7 +15,6 @@ import (
 	"github.com/covedesk/covedesk/server/internal/cursor"
 	"github.com/covedesk/covedesk/server/internal/database"
 	"github.com/covedesk/covedesk/server/internal/email"
-	"github.com/covedesk/covedesk/server/internal/nullvalue"
 	"github.com/covedesk/covedesk/server/internal/ticket/store"
 )
 
@@ -139,7 +138,7 @@ func convertMessage(row store.MessageDetail, attachments attachment.Index) (api.
 		TicketID:       row.TicketID,
 		Kind:           api.MessageKind(row.Kind),
 		AuthorType:     getAuthorType(row),
-		AuthorID:       nullvalue.FromPointer(cmp.Or(row.AgentID, row.CustomerID)),
+		AuthorID:       cmp.Or(row.AgentID, row.CustomerID),
 		AuthorName:     row.AuthorName,
 		Body:           row.Body,
 		IsInternal:     row.IsInternal,

@@ -12,7 +12,6 @@ import (
 	"github.com/covedesk/covedesk/server/internal/database"
 	"github.com/covedesk/covedesk/server/internal/event"
 	"github.com/covedesk/covedesk/server/internal/identity"
-	"github.com/covedesk/covedesk/server/internal/nullvalue"
 	"github.com/covedesk/covedesk/server/internal/ticket/store"
 )
 
@@ -84,16 +83,16 @@ func convertTicket(row store.TicketDetail) api.Ticket {
 		Status:       api.TicketStatus(row.Status),
 		Priority:     api.TicketPriority(row.Priority),
 		Channel:      api.TicketChannel(row.Channel),
-		GroupID:      nullvalue.FromPointer(row.GroupID),
-		GroupName:    nullvalue.FromPointer(row.GroupName),
-		AssigneeID:   nullvalue.FromPointer(row.AssigneeID),
-		AssigneeName: nullvalue.FromPointer(row.AssigneeName),
+		GroupID:      row.GroupID,
+		GroupName:    row.GroupName,
+		AssigneeID:   row.AssigneeID,
+		AssigneeName: row.AssigneeName,
 		RequesterID:  row.RequesterID,
 		Requester: api.Requester{
-			ID: row.RequesterID, Name: row.RequesterName, Email: row.RequesterEmail, Organization: nullvalue.FromPointer(row.RequesterOrganization),
+			ID: row.RequesterID, Name: row.RequesterName, Email: row.RequesterEmail, Organization: row.RequesterOrganization,
 		},
 		Tags:      row.Tags,
-		SLADueAt:  nullvalue.FromPointer(row.SLADueAt),
+		SLADueAt:  row.SLADueAt,
 		IsUnread:  row.IsUnresolved,
 		ReaderIds: row.ReaderIds,
 		Version:   row.Version,

@@ -23,7 +23,7 @@ func TestUpdateChangesOnlyTheGivenFields(t *testing.T) {
 	updated := h.agent.UpdateTicket(h.ticket.ID, api.TicketChanges{Priority: new(api.TicketPriorityUrgent)})
 
 	assert.Equal(t, api.TicketPriorityUrgent, updated.Priority)
-	assert.Equal(t, "Billing", updated.GroupName.MustGet())
+	assert.Equal(t, new("Billing"), updated.GroupName)
 	assert.Equal(t, []string{"vip"}, updated.Tags)
 }
 
@@ -121,7 +121,7 @@ func TestAgentCanReassignOwnTicket(t *testing.T) {
 	h := startHelpdesk(t)
 	h.agent.AssignTicket(h.ticket.ID, h.agent)
 
-	assert.Equal(t, "Hana Sato", h.agent.AssignTicket(h.ticket.ID, h.colleague).AssigneeName.MustGet())
+	assert.Equal(t, new("Hana Sato"), h.agent.AssignTicket(h.ticket.ID, h.colleague).AssigneeName)
 }
 
 func TestAdminCanReassignAnyTicket(t *testing.T) {
@@ -129,7 +129,7 @@ func TestAdminCanReassignAnyTicket(t *testing.T) {
 	h := startHelpdesk(t)
 	h.colleague.AssignTicket(h.ticket.ID, h.colleague)
 
-	assert.Equal(t, "Sam Rivera", h.admin.AssignTicket(h.ticket.ID, h.agent).AssigneeName.MustGet())
+	assert.Equal(t, new("Sam Rivera"), h.admin.AssignTicket(h.ticket.ID, h.agent).AssigneeName)
 }
 
 func TestAssignmentNotifiesTheAssignee(t *testing.T) {
