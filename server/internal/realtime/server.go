@@ -39,6 +39,8 @@ func NewServer(domainServices *services.Services) *Server {
 	options.SetMaxHttpBufferSize(maximumPacketBytes)
 	options.SetPingTimeout(pingTimeout)
 	options.SetServeClient(false)
+	// Without this option, the library allocates two 4 KB buffers for each socket of each broadcast.
+	options.SetPerMessageDeflate(&types.PerMessageDeflate{})
 	// Sockets authenticate by token, never by cookie, and the visitor handshake checks its own origin.
 	options.SetCors(&types.Cors{Origin: "*"})
 	io := socket.NewServer(nil, options)
@@ -54,6 +56,8 @@ func (s *Server) RegisterRoutes(routes gin.IRoutes) {
 	handler := s.io.ServeHandler(nil)
 	routes.Match([]string{http.MethodGet, http.MethodPost}, "/socket.io/*any", func(c *gin.Context) {
 		c.Request.Header.Set(clientIPHeader, c.ClientIP())
+		// Compression stays off, because maximumPacketBytes does not limit a packet's decompressed size.
+		c.Request.Header.Del("Sec-WebSocket-Extensions")
 		handler.ServeHTTP(c.Writer, c.Request)
 	})
 }
@@ -64,30 +68,16 @@ func (s *Server) Close() {
 }
 
 func (s *Server) deliverEvent(published event.Event) {
+	namespace := s.agents
 	if published.Room.IsVisitorRoom() {
-		s.deliverVisitorEvent(published)
-		return
+		namespace = s.visitors
 	}
-	room := s.agents.To(socket.Room(published.Room))
+	room := namespace.To(socket.Room(published.Room))
 	if err := room.Emit(published.Name, published.Payload); err != nil {
 		s.Logger.Error("emit socket event", "event", published.Name, "error", err)
 	}
 	if published.Name == event.SessionEnded {
 		room.DisconnectSockets(closesTransport)
-	}
-}
-
-// deliverVisitorEvent emits to each socket directly. A room broadcast prepares a 4 KB frame that the
-// socket retains, and a visitor's room rarely has a second socket to share it.
-func (s *Server) deliverVisitorEvent(published event.Event) {
-	socketIDs, ok := s.visitors.Adapter().Rooms().Load(socket.Room(published.Room))
-	if !ok {
-		return
-	}
-	for _, socketID := range socketIDs.Keys() {
-		if client, isConnected := s.visitors.Sockets().Load(socketID); isConnected {
-			_ = client.Emit(published.Name, published.Payload)
-		}
 	}
 }
 
