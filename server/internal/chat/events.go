@@ -26,22 +26,22 @@ const (
 // publishTransition tells the workspace and the visitor that a chat's status, agent or contact changed.
 func (s *Service) publishTransition(ctx context.Context, chat store.Chat, eventName string) error {
 	s.publishChat(ctx, event.GetWorkspaceRoom(chat.WorkspaceID), eventName, chat)
-	s.publishCommittedState(ctx, event.GetVisitorRoom(chat.VisitorID), EventVisitorState, func(ctx context.Context) (any, error) {
+	s.publishCommittedState(ctx, event.GetVisitorRoom(chat.VisitorID), EventVisitorState, chat.ID, func(ctx context.Context) (any, error) {
 		return s.getVisitorState(ctx, chat.WorkspaceID, chat.VisitorID)
 	})
 	return s.queries.MarkVisitorChanged(ctx, chat.VisitorID)
 }
 
 func (s *Service) publishChat(ctx context.Context, room event.Room, eventName string, chat store.Chat) {
-	s.publishCommittedState(ctx, room, eventName, func(ctx context.Context) (any, error) {
+	s.publishCommittedState(ctx, room, eventName, chat.ID, func(ctx context.Context) (any, error) {
 		return s.GetChat(ctx, chat.WorkspaceID, chat.ID)
 	})
 }
 
 // publishCommittedState reads the payload after the commit, so that clients never see an
 // intermediate state, such as "queued" for a chat that the same transaction routes.
-func (s *Service) publishCommittedState(ctx context.Context, room event.Room, eventName string, loadPayload func(ctx context.Context) (any, error)) {
-	database.RunAfterCommit(ctx, func(ctx context.Context) {
+func (s *Service) publishCommittedState(ctx context.Context, room event.Room, eventName string, chatID uuid.UUID, loadPayload func(ctx context.Context) (any, error)) {
+	database.RunOnceAfterCommit(ctx, string(room)+eventName+chatID.String(), func(ctx context.Context) {
 		payload, err := loadPayload(ctx)
 		if err != nil {
 			s.Logger.WarnContext(ctx, "load event payload", "event", eventName, "error", err)

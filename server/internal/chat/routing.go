@@ -4,11 +4,13 @@ import (
 	"context"
 	"fmt"
 	"slices"
+	"sync"
 	"time"
 
 	"github.com/google/uuid"
 
 	"github.com/covedesk/covedesk/server/api"
+	"github.com/covedesk/covedesk/server/internal/database"
 	"github.com/covedesk/covedesk/server/internal/notification"
 )
 
@@ -32,18 +34,20 @@ func (s *Service) changeAndRoute(ctx context.Context, workspaceID uuid.UUID, cha
 
 // drainQueue gives each queued chat, oldest first, to the available agent with the fewest active chats.
 func (s *Service) drainQueue(ctx context.Context, workspaceID uuid.UUID) error {
-	chats, err := s.queries.ListRoutableChats(ctx, workspaceID)
-	if err != nil || len(chats) == 0 {
-		return err
-	}
-	agents, err := s.listAvailableAgents(ctx, workspaceID)
-	if err != nil {
-		return err
-	}
-	for _, chat := range chats {
+	// An empty queue needs no agents.
+	getAgents := sync.OnceValues(func() ([]api.AgentLoad, error) { return s.listAvailableAgents(ctx, workspaceID) })
+	for {
+		chat, err := s.queries.GetNextRoutableChat(ctx, workspaceID)
+		if database.IsNoRows(err) {
+			return nil
+		}
+		if err != nil {
+			return fmt.Errorf("get next queued chat of workspace %s: %w", workspaceID, err)
+		}
+		agents, err := getAgents()
 		agent := findLeastLoadedAgent(agents)
-		if agent == nil {
-			break
+		if err != nil || agent == nil {
+			return err
 		}
 		agent.ActiveChatCount++
 		if err := s.assignChat(ctx, chat, agent.UserID, new(s.Clock.Now().Add(openTimeout))); err != nil {
@@ -53,7 +57,6 @@ func (s *Service) drainQueue(ctx context.Context, workspaceID uuid.UUID) error {
 			return err
 		}
 	}
-	return nil
 }
 
 // findLeastLoadedAgent returns nil if every agent is at their cap. The earlier agent wins a tie.

@@ -21,10 +21,10 @@ SELECT count(*)::integer FROM chats WHERE workspace_id = @workspace_id AND statu
 -- name: ListActiveChats :many
 SELECT * FROM chats WHERE workspace_id = @workspace_id AND status = 'active' AND agent_id = sqlc.arg(agent_id)::uuid;
 
--- name: ListRoutableChats :many
+-- name: GetNextRoutableChat :one
 SELECT chats.* FROM chats JOIN visitors ON visitors.id = chats.visitor_id
 WHERE chats.workspace_id = @workspace_id AND chats.status = 'queued' AND visitors.left_at IS NULL
-ORDER BY chats.queue_order;
+ORDER BY chats.queue_order LIMIT 1;
 
 -- name: AssignChat :exec
 UPDATE chats SET

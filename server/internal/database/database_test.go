@@ -60,6 +60,21 @@ func TestCommitCallbackSeesCommittedData(t *testing.T) {
 	assert.Equal(t, 1, rowCount)
 }
 
+func TestCommitCallbackRunsOncePerKey(t *testing.T) {
+	t.Parallel()
+	var calledKeys []string
+
+	err := openWithTable(t).RunInTransaction(t.Context(), func(ctx context.Context) error {
+		for _, key := range []string{"first", "second", "first"} {
+			database.RunOnceAfterCommit(ctx, key, func(context.Context) { calledKeys = append(calledKeys, key) })
+		}
+		return nil
+	})
+
+	require.NoError(t, err)
+	assert.Equal(t, []string{"first", "second"}, calledKeys)
+}
+
 func TestCommitCallbackDoesNotRunAfterRollback(t *testing.T) {
 	t.Parallel()
 	db := testdatabase.Open(t)

@@ -12,6 +12,7 @@ type transactionKey struct{}
 type transaction struct {
 	pgx.Tx
 	commitCallbacks []func(context.Context)
+	callbackKeys    map[string]bool
 }
 
 type executor interface {
@@ -26,7 +27,7 @@ func (db *DB) RunInTransaction(ctx context.Context, operation func(ctx context.C
 	if getTransaction(ctx) != nil {
 		return operation(ctx)
 	}
-	current := &transaction{}
+	current := &transaction{callbackKeys: map[string]bool{}}
 	err := pgx.BeginFunc(ctx, db.pool, func(tx pgx.Tx) error {
 		current.Tx = tx
 		return operation(context.WithValue(ctx, transactionKey{}, current))
@@ -58,6 +59,17 @@ func RunAfterCommit(ctx context.Context, callback func(ctx context.Context)) {
 		return
 	}
 	callback(context.WithoutCancel(ctx))
+}
+
+// RunOnceAfterCommit is RunAfterCommit, except that a transaction runs only its first callback for each key.
+func RunOnceAfterCommit(ctx context.Context, key string, callback func(ctx context.Context)) {
+	if current := getTransaction(ctx); current != nil {
+		if current.callbackKeys[key] {
+			return
+		}
+		current.callbackKeys[key] = true
+	}
+	RunAfterCommit(ctx, callback)
 }
 
 // Exec runs a statement that returns no rows.
