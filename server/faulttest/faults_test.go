@@ -101,9 +101,31 @@ func TestReplyIsEmailedWhileRedisIsDown(t *testing.T) {
 	ticket := c.createTicket()
 	c.redis.killProcess()
 
-	callAPI[api.Message](c, 0, http.MethodPost, "/tickets/"+ticket.ID.String()+"/messages", api.MessageInput{Body: "Refunded.", IdempotencyKey: "reply"})
+	c.sendReply(ticket, "Refunded.")
 
 	waitUntil(t, "the reply is emailed", func() bool { return c.hasCustomerEmail("Refunded.") })
+}
+
+func TestEmailIsSentOnceAfterKillDuringItsAttempt(t *testing.T) {
+	c := startCluster(t)
+	ticket := c.createTicket()
+	resumeSMTP := c.smtp.Stall()
+	c.sendReply(ticket, "Refunded.")
+	waitUntil(t, "the attempt starts", func() bool { return c.smtp.CountStalledSessions() == 1 })
+
+	for _, instance := range c.instances {
+		instance.Kill()
+	}
+	resumeSMTP()
+	c.startInstances()
+
+	waitUntil(t, "the reply is emailed", func() bool { return c.hasCustomerEmail("Refunded.") })
+	assert.Len(t, c.listEmails(customerEmail), 1)
+}
+
+func (c *cluster) sendReply(ticket api.Ticket, body string) {
+	c.t.Helper()
+	callAPI[api.Message](c, 0, http.MethodPost, "/tickets/"+ticket.ID.String()+"/messages", api.MessageInput{Body: body, IdempotencyKey: "reply"})
 }
 
 func (c *cluster) hasCustomerEmail(text string) bool {

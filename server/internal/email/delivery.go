@@ -28,30 +28,23 @@ func (s *Service) SendDueEmails(ctx context.Context) error {
 	return err
 }
 
-// SendEmail makes one attempt, if the email is due. A row lock excludes other instances during the attempt.
+// SendEmail makes one attempt, if the email is due. A lease on the row excludes other attempts, so no
+// database connection is held while the SMTP server answers.
 func (s *Service) SendEmail(ctx context.Context, emailID uuid.UUID) error {
-	startedCount, err := s.queries.StartAttempt(ctx, store.StartAttemptParams{ID: emailID, Now: s.Clock.Now()})
-	if err != nil || startedCount == 0 {
-		return err
+	row, err := s.queries.StartAttempt(ctx, store.StartAttemptParams{ID: emailID, Now: s.Clock.Now(), LeaseSeconds: leaseDuration.Seconds()})
+	if database.IsNoRows(err) {
+		return nil
 	}
-	// A shutdown must not roll back the result of an attempt that the SMTP server accepted.
-	return s.DB.RunInTransaction(context.WithoutCancel(ctx), func(ctx context.Context) error {
-		row, err := s.queries.LockPendingEmail(ctx, emailID)
-		if database.IsNoRows(err) {
-			return nil
-		}
-		if err != nil {
-			return fmt.Errorf("lock email %s: %w", emailID, err)
-		}
-		return s.attemptDelivery(ctx, row)
-	})
+	if err != nil {
+		return fmt.Errorf("start attempt of email %s: %w", emailID, err)
+	}
+	// A shutdown must not lose the result of an attempt that the SMTP server accepted.
+	ctx = context.WithoutCancel(ctx)
+	sendError := s.runWithLease(ctx, row, func(ctx context.Context) error { return s.transmitEmail(ctx, row) })
+	return s.DB.RunInTransaction(ctx, func(ctx context.Context) error { return s.finishAttempt(ctx, row, sendError) })
 }
 
-func (s *Service) attemptDelivery(ctx context.Context, row store.OutboundEmail) error {
-	message, sendError := s.decryptMessage(row.EncryptedContent)
-	if sendError == nil {
-		sendError = s.transmitMessage(ctx, row, message)
-	}
+func (s *Service) finishAttempt(ctx context.Context, row store.OutboundEmail, sendError error) error {
 	status, lastError := StatusSent, ""
 	if sendError != nil {
 		status, lastError = StatusPending, textinput.TruncateLine(sendError.Error(), maximumErrorLength)
@@ -60,8 +53,11 @@ func (s *Service) attemptDelivery(ctx context.Context, row store.OutboundEmail) 
 		}
 		s.Logger.WarnContext(ctx, "send email", "emailId", row.ID, "attemptCount", row.AttemptCount, "status", status, "error", redactSendError(sendError))
 	}
-	err := s.queries.FinishAttempt(ctx, store.FinishAttemptParams{ID: row.ID, Status: string(status), LastError: lastError})
-	if err != nil || status == StatusPending {
+	if err := s.queries.ReleaseLease(ctx, store.ReleaseLeaseParams{ID: row.ID, AttemptCount: row.AttemptCount}); err != nil {
+		return fmt.Errorf("release lease of email %s: %w", row.ID, err)
+	}
+	rowCount, err := s.queries.RecordAttemptResult(ctx, store.RecordAttemptResultParams{ID: row.ID, Status: string(status), LastError: lastError})
+	if err != nil || rowCount == 0 || status == StatusPending {
 		return err
 	}
 	return s.notifyListeners(ctx, row.ID, status)
@@ -76,15 +72,14 @@ func (s *Service) decryptMessage(encryptedContent []byte) (message Message, err 
 	return message, err
 }
 
-func (s *Service) transmitMessage(ctx context.Context, row store.OutboundEmail, message Message) error {
+func (s *Service) transmitEmail(ctx context.Context, row store.OutboundEmail) error {
+	message, err := s.decryptMessage(row.EncryptedContent)
+	if err != nil {
+		return err
+	}
 	mimeMessage, err := s.buildMIMEMessage(ctx, row, message)
 	if err != nil {
 		return err
 	}
-	err = s.smtpClient.DialAndSendWithContext(ctx, mimeMessage)
-	// An error after the server accepted the data, as during QUIT, must not cause a second copy.
-	if mimeMessage.IsDelivered() {
-		return nil
-	}
-	return err
+	return sendOverSMTP(ctx, s.smtpClient, mimeMessage)
 }

@@ -18,26 +18,36 @@ VALUES (@id, @workspace_id, @message_id, @sender_address, @encrypted_content, @n
 -- name: ListDueEmailIDs :many
 SELECT id FROM outbound_emails WHERE status = 'pending' AND next_attempt_at <= @now ORDER BY next_attempt_at, id LIMIT 500;
 
--- name: StartAttempt :execrows
+-- name: StartAttempt :one
 -- Schedules the next attempt first, so that a crash during this one is retried with backoff too.
 -- The delay doubles from 5 seconds to 15 minutes.
 UPDATE outbound_emails
 SET attempt_count = attempt_count + 1, last_error = '',
+  lease_expires_at = now() + make_interval(secs => @lease_seconds),
   next_attempt_at = sqlc.arg(now)::timestamptz + make_interval(secs => least(5 * power(2, attempt_count), 900))
 WHERE id = (
   SELECT due.id FROM outbound_emails AS due
   WHERE due.id = @id AND due.status = 'pending' AND due.next_attempt_at <= @now
+    AND (due.lease_expires_at IS NULL OR due.lease_expires_at <= now())
   FOR NO KEY UPDATE SKIP LOCKED
-);
+)
+RETURNING *;
 
--- name: LockPendingEmail :one
-SELECT * FROM outbound_emails WHERE id = @id AND status = 'pending' FOR NO KEY UPDATE;
+-- name: RenewLease :one
+-- Matches no row once the attempt has ended or a later one has started.
+UPDATE outbound_emails SET lease_expires_at = now() + make_interval(secs => @lease_seconds)
+WHERE id = @id AND attempt_count = @attempt_count AND lease_expires_at IS NOT NULL
+RETURNING id;
 
--- name: FinishAttempt :exec
+-- name: ReleaseLease :exec
+UPDATE outbound_emails SET lease_expires_at = NULL WHERE id = @id AND attempt_count = @attempt_count;
+
+-- name: RecordAttemptResult :execrows
+-- Matches no row if a bounce arrived during the attempt.
 UPDATE outbound_emails
 SET status = @status, last_error = @last_error,
   encrypted_content = CASE WHEN sqlc.arg(status) = 'pending' THEN encrypted_content END
-WHERE id = @id;
+WHERE id = @id AND status = 'pending';
 
 -- name: MarkEmailBounced :one
 UPDATE outbound_emails SET status = 'failed', last_error = 'bounced', encrypted_content = NULL

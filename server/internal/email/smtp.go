@@ -2,6 +2,7 @@ package email
 
 import (
 	"cmp"
+	"context"
 	"errors"
 	"fmt"
 	"net/url"
@@ -47,6 +48,22 @@ func newSMTPClient(smtpURL string) (*mail.Client, error) {
 		options = append(options, mail.WithSMTPAuth(authType), mail.WithUsername(parsed.User.Username()), mail.WithPassword(password))
 	}
 	return mail.NewClient(parsed.Hostname(), options...)
+}
+
+// sendOverSMTP closes the connection when ctx ends. go-mail applies a context only to the dial.
+func sendOverSMTP(ctx context.Context, client *mail.Client, mimeMessage *mail.Msg) error {
+	connection, err := client.DialToSMTPClientWithContext(ctx)
+	if err != nil {
+		return fmt.Errorf("connect to SMTP server: %w", err)
+	}
+	defer func() { _ = client.CloseWithSMTPClient(connection) }()
+	context.AfterFunc(ctx, func() { _ = connection.Text.Close() })
+	err = client.SendWithSMTPClient(connection, mimeMessage)
+	// An error after the server accepted the data must not cause a second copy.
+	if mimeMessage.IsDelivered() {
+		return nil
+	}
+	return err
 }
 
 // isPermanentFailure reports whether the server refused this message with a 5xx. A refused login is

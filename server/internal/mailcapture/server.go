@@ -40,8 +40,11 @@ type Server struct {
 	listener   net.Listener
 	smtpServer *smtp.Server
 	replyCode  atomic.Int64
-	mutex      sync.Mutex
-	emails     []Email
+	// stallMutex is write-locked between Stall and its resume function.
+	stallMutex   sync.RWMutex
+	stalledCount atomic.Int64
+	mutex        sync.Mutex
+	emails       []Email
 }
 
 // Start listens on address. Port 0 selects a free port.
@@ -85,6 +88,17 @@ func (s *Server) SetReplyCode(code int) {
 	s.replyCode.Store(int64(code))
 }
 
+// Stall delays the reply to every recipient until resume is called.
+func (s *Server) Stall() (resume func()) {
+	s.stallMutex.Lock()
+	return sync.OnceFunc(s.stallMutex.Unlock)
+}
+
+// CountStalledSessions returns the number of sessions that Stall is delaying.
+func (s *Server) CountStalledSessions() int {
+	return int(s.stalledCount.Load())
+}
+
 // ListEmails returns the captured email, oldest first.
 func (s *Server) ListEmails() []Email {
 	s.mutex.Lock()
@@ -96,4 +110,11 @@ func (s *Server) addEmail(captured Email) {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	s.emails = append(s.emails, captured)
+}
+
+func (s *Server) waitWhileStalled() {
+	s.stalledCount.Add(1)
+	s.stallMutex.RLock()
+	defer s.stallMutex.RUnlock()
+	s.stalledCount.Add(-1)
 }

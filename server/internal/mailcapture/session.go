@@ -25,6 +25,7 @@ func (s *session) Mail(sender string, _ *smtp.MailOptions) error {
 }
 
 func (s *session) Rcpt(recipient string, _ *smtp.RcptOptions) error {
+	s.server.waitWhileStalled()
 	replyCode := int(s.server.replyCode.Load())
 	if strings.HasSuffix(recipient, "@"+UndeliverableDomain) {
 		replyCode = mailboxUnavailableCode

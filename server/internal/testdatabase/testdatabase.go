@@ -19,8 +19,8 @@ import (
 	"github.com/covedesk/covedesk/server/migrations"
 )
 
-// Parallel tests share PostgreSQL's default limit of 100 connections.
-const maxConnectionsPerTest = "4"
+// PoolSize is small, because parallel tests share PostgreSQL's default limit of 100 connections.
+const PoolSize = 4
 
 // Create returns the URL of a new database on the server of TEST_DATABASE_URL.
 // The database is dropped after the test, unless the test fails.
@@ -40,7 +40,7 @@ func Create(t *testing.T) string {
 		TestRole:                  &pgtestdb.Role{Username: server.User, Password: server.Password},
 		ForceTerminateConnections: true,
 	}, migrator{})
-	return created.URL() + "&pool_max_conns=" + maxConnectionsPerTest
+	return created.URL() + "&pool_max_conns=" + strconv.Itoa(PoolSize)
 }
 
 // Open connects to a new database.

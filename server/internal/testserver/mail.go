@@ -10,8 +10,8 @@ import (
 )
 
 // An email is active while it is due or in an attempt.
-const selectHasActiveEmail = `
-SELECT EXISTS (SELECT FROM outbound_emails WHERE status = 'pending' AND (next_attempt_at <= $1 OR last_error = ''))`
+const selectHasNoActiveEmail = `
+SELECT NOT EXISTS (SELECT FROM outbound_emails WHERE status = 'pending' AND (next_attempt_at <= $1 OR last_error = ''))`
 
 type mailCapture struct {
 	// SMTP receives the server's email.
@@ -46,11 +46,7 @@ func (s *Server) ListEmails(address string) []mailcapture.Email {
 // WaitForOutbox returns once every queued email is sent, failed or waiting for a later attempt.
 func (s *Server) WaitForOutbox() {
 	s.t.Helper()
-	require.Eventually(s.t, func() bool {
-		var hasActiveEmail bool
-		err := s.DB.QueryRow(s.t.Context(), selectHasActiveEmail, s.Clock.Now()).Scan(&hasActiveEmail)
-		return err == nil && !hasActiveEmail
-	}, WaitTimeout, PollInterval, "the outbox still has a due email")
+	s.WaitUntilTrue(selectHasNoActiveEmail, s.Clock.Now())
 }
 
 func (s *Server) filterEmails(address string) []mailcapture.Email {

@@ -23,11 +23,7 @@ func (s *Server) startPushCapture(settings *config.Config) {
 // WaitForPushes waits until no push is pending, and returns every push that the gateway has accepted.
 func (s *Server) WaitForPushes() []fakegateway.Push {
 	s.t.Helper()
-	require.Eventually(s.t, func() bool {
-		var hasPendingPush bool
-		err := s.DB.QueryRow(s.t.Context(), "SELECT EXISTS (SELECT FROM pending_pushes)").Scan(&hasPendingPush)
-		return err == nil && !hasPendingPush
-	}, WaitTimeout, PollInterval, "a push is still pending")
+	s.WaitUntilTrue("SELECT NOT EXISTS (SELECT FROM pending_pushes)")
 	return s.Gateway.ListPushes()
 }
 
