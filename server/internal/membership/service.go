@@ -58,10 +58,20 @@ func (s *Service) InviteMember(ctx context.Context, target workspace.Workspace, 
 	})
 }
 
-// RemoveMember ends a member's access. Their unresolved tickets become unassigned, their chats return to
+// RemoveMember ends a member's access. Their tickets become unassigned, their chats return to
 // the queue and their future bookings are cancelled.
+//
+// The lock order is chat routing, the membership, then the member's tickets. A transaction that holds
+// one of those tickets must therefore never wait for the membership.
 func (s *Service) RemoveMember(ctx context.Context, workspaceID, userID uuid.UUID) error {
 	return s.db.RunInTransaction(ctx, func(ctx context.Context) error {
+		if err := s.chats.LockRouting(ctx, workspaceID); err != nil {
+			return err
+		}
+		// This precedes any update of the membership. SKIP LOCKED still waits for a row that was updated and then locked.
+		if err := s.workspaces.LockMembership(ctx, workspaceID, userID); err != nil {
+			return err
+		}
 		if err := s.chats.ReleaseMemberChats(ctx, workspaceID, userID); err != nil {
 			return err
 		}

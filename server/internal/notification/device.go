@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"github.com/covedesk/covedesk/server/api"
+	"github.com/covedesk/covedesk/server/internal/apperror"
 	"github.com/covedesk/covedesk/server/internal/database"
 	"github.com/covedesk/covedesk/server/internal/identity"
 	"github.com/covedesk/covedesk/server/internal/notification/store"
@@ -18,6 +19,14 @@ type device = store.ListDevicesRow
 // RegisterPushToken makes the token receive the actor's pushes in the actor's workspace, and no others.
 func (s *Service) RegisterPushToken(ctx context.Context, actor identity.Actor, input api.PushTokenInput) error {
 	return s.DB.RunInTransaction(ctx, func(ctx context.Context) error {
+		// A member's removal locks the membership and then the token, so this takes them in the same order.
+		rowCount, err := s.queries.LockMembershipKey(ctx, store.LockMembershipKeyParams{WorkspaceID: actor.WorkspaceID, UserID: actor.UserID})
+		if err != nil {
+			return fmt.Errorf("lock membership of user %s: %w", actor.UserID, err)
+		}
+		if rowCount == 0 {
+			return apperror.NewNotFound("member", actor.UserID)
+		}
 		// Without the lock, two concurrent registrations of one session would both insert.
 		if err := s.queries.LockUser(ctx, actor.UserID); err != nil {
 			return fmt.Errorf("lock user %s: %w", actor.UserID, err)

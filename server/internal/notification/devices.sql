@@ -1,3 +1,6 @@
+-- name: LockMembershipKey :execrows
+SELECT FROM memberships WHERE workspace_id = @workspace_id AND user_id = @user_id FOR KEY SHARE;
+
 -- name: DeleteSessionPushToken :exec
 DELETE FROM push_tokens WHERE session_id = @session_id;
 

@@ -1,5 +1,6 @@
 -- name: CreateNotification :one
--- Inserts nothing if the recipient is not a member.
+-- Inserts nothing if the recipient is not a member or is being removed. Waiting for the removal could
+-- deadlock, because it needs the ticket that the caller has locked.
 INSERT INTO notifications (
   id, workspace_id, user_id, kind, actor_name, ticket_id, ticket_number, subject, chat_id, excerpt, quiet_reason, created_at
 )
@@ -8,6 +9,7 @@ SELECT @id, memberships.workspace_id, memberships.user_id, @kind,
   sqlc.narg(ticket_id), @ticket_number, @subject, sqlc.narg(chat_id), @excerpt, @quiet_reason, @now
 FROM memberships
 WHERE memberships.workspace_id = @workspace_id AND memberships.user_id = @user_id
+FOR KEY SHARE SKIP LOCKED
 RETURNING id;
 
 -- name: ListNotifications :many

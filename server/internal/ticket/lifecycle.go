@@ -27,8 +27,13 @@ func (s *Service) CloseSolvedTickets(ctx context.Context) error {
 	})
 }
 
-// UnassignMemberTickets moves a member's unresolved tickets to Unassigned. Call it before the membership is deleted.
+// UnassignMemberTickets clears the assignee of a member's tickets, with a thread entry in each unresolved one.
+// Call it while the membership is locked.
 func (s *Service) UnassignMemberTickets(ctx context.Context, workspaceID, userID uuid.UUID) error {
+	// The resolved tickets are first, so that the batches include one that a concurrent reply reopens.
+	if err := s.queries.UnassignResolvedTickets(ctx, store.UnassignResolvedTicketsParams{WorkspaceID: workspaceID, AssigneeID: userID}); err != nil {
+		return fmt.Errorf("unassign resolved tickets of user %s: %w", userID, err)
+	}
 	lockBatch := func(ctx context.Context) ([]store.Ticket, error) {
 		return s.queries.LockUnresolvedTicketsOfAssignee(ctx, store.LockUnresolvedTicketsOfAssigneeParams{WorkspaceID: workspaceID, AssigneeID: userID})
 	}

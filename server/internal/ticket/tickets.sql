@@ -64,6 +64,10 @@ ORDER BY created_at DESC LIMIT 1 FOR NO KEY UPDATE;
 SELECT * FROM tickets WHERE workspace_id = @workspace_id AND assignee_id = sqlc.arg(assignee_id)::uuid AND is_unresolved
 FOR NO KEY UPDATE;
 
+-- name: UnassignResolvedTickets :exec
+UPDATE tickets SET assignee_id = NULL, version = version + 1
+WHERE workspace_id = @workspace_id AND assignee_id = sqlc.arg(assignee_id)::uuid AND NOT is_unresolved;
+
 -- name: LockSolvedTickets :many
 SELECT * FROM tickets WHERE status = 'solved' AND solved_at <= sqlc.arg(solved_before)::timestamptz
 ORDER BY solved_at LIMIT 100 FOR NO KEY UPDATE SKIP LOCKED;

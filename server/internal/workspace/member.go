@@ -73,6 +73,12 @@ func (s *Service) UpdateMemberRole(ctx context.Context, workspaceID, userID uuid
 	return err
 }
 
+// LockMembership waits for the transactions that assign something to the member, and delays later ones
+// until the transaction of ctx ends.
+func (s *Service) LockMembership(ctx context.Context, workspaceID, userID uuid.UUID) error {
+	return s.queries.LockMembership(ctx, store.LockMembershipParams{WorkspaceID: workspaceID, UserID: userID})
+}
+
 // DeleteMembership ends a member's access and closes their sockets in the workspace.
 func (s *Service) DeleteMembership(ctx context.Context, workspaceID, userID uuid.UUID) error {
 	rowCount, err := s.queries.DeleteMembership(ctx, store.DeleteMembershipParams{WorkspaceID: workspaceID, UserID: userID})

@@ -31,6 +31,9 @@ ON CONFLICT DO NOTHING;
 -- name: UpdateMemberRole :execrows
 UPDATE memberships SET role = @role WHERE workspace_id = @workspace_id AND user_id = @user_id;
 
+-- name: LockMembership :exec
+SELECT FROM memberships WHERE workspace_id = @workspace_id AND user_id = @user_id FOR UPDATE;
+
 -- name: DeleteMembership :execrows
 DELETE FROM memberships WHERE workspace_id = @workspace_id AND user_id = @user_id;
 
