@@ -14,6 +14,7 @@ import { useNotificationEffects } from '../hooks/useNotificationEffects';
 import { useProfileSync } from '../hooks/useProfileSync';
 import { useSocketConnection } from '../hooks/useSocketConnection';
 import { useThreadEffects } from '../hooks/useThreadEffects';
+import { useWorkspaceRefetch } from '../hooks/useWorkspaceRefetch';
 import { useSessionStore } from '../store/sessionStore';
 import { useWorkspaceStore } from '../store/workspaceStore';
 import { useDeepLinks } from './deepLinks';
@@ -50,6 +51,7 @@ function WorkspaceEffects() {
   useChatEffects();
   useCalendarEffects();
   useNotificationEffects();
+  useWorkspaceRefetch();
   useSocketConnection();
 
   return null;

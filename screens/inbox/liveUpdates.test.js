@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import TicketChips from '../../components/ticket/TicketChips';
 import { useInboxEffects } from '../../hooks/useInboxEffects';
+import { useWorkspaceRefetch } from '../../hooks/useWorkspaceRefetch';
 import { USER } from '../../test/account';
 import { fakeApi } from '../../test/fakeApi';
 import { fakeSocket } from '../../test/fakeSocket';
@@ -18,6 +19,7 @@ const UPDATED_EXPORT_TICKET = { ...EXPORT_TICKET, priority: 'urgent', version: 3
 
 function LiveInbox(screenProps) {
   useInboxEffects();
+  useWorkspaceRefetch();
   return <InboxScreen {...screenProps} />;
 }
 
@@ -80,6 +82,16 @@ test('ticket:counts sets the segment counts', async () => {
   await receiveEvent('ticket:counts', { byAssignee: { [USER.id]: 7 }, unassigned: 2, all: 12 });
 
   expect(screen.getByRole('tab', { name: /Mine/ })).toHaveTextContent('Mine7');
+});
+
+test('workspace:changed refetches the rows and counts', async () => {
+  const counts = { mine: 0, unassigned: 9, all: 9 };
+  fakeApi.on('GET /tickets', { ...createPage([EXPORT_TICKET]), counts });
+
+  await receiveEvent('workspace:changed', {});
+
+  expect(getRowSubjects()).toEqual(['Export']);
+  expect(screen.getByRole('tab', { name: /Unassigned/ })).toHaveTextContent('Unassigned9');
 });
 
 test('ticket:read clears the unread state', async () => {

@@ -51,3 +51,14 @@ func TestRemovedGroupLeavesMacroActions(t *testing.T) {
 
 	assert.Zero(t, testserver.Decode[api.MacroList](agent.Get("/macros")).Items[0].Actions)
 }
+
+func TestGroupRemovalReachesOpenApps(t *testing.T) {
+	t.Parallel()
+	server, agent, workspaceFlag := startWithAgent(t)
+	requireOutput(t, server, "group", "add", workspaceFlag, "Billing")
+	socket := agent.Connect()
+
+	requireOutput(t, server, "group", "remove", workspaceFlag, "Billing")
+
+	assert.Empty(t, testserver.WaitForEvent[api.EmptyPayload](socket, "workspace:changed"))
+}

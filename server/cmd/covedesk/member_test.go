@@ -95,3 +95,14 @@ func TestRemovedMembersOpenTicketBecomesUnassigned(t *testing.T) {
 
 	assert.Len(t, admin.ListTickets("filter=unassigned").Items, 1)
 }
+
+func TestMemberRemovalReachesOpenApps(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	workspace := server.CreateWorkspace("Northwind")
+	agent, socket := workspace.AddAgent("Sam Rivera"), workspace.AddAdmin("Priya Nair").Connect()
+
+	requireOutput(t, server, "member", "remove", "--workspace", workspace.ID.String(), agent.User.Email)
+
+	assert.Empty(t, testserver.WaitForEvent[api.EmptyPayload](socket, "workspace:changed"))
+}

@@ -50,7 +50,11 @@ func (s *Service) CreateGroup(ctx context.Context, workspaceID uuid.UUID, name s
 
 // DeleteGroup removes a group. Its tickets and macros remain, without the group.
 func (s *Service) DeleteGroup(ctx context.Context, workspaceID, groupID uuid.UUID) error {
-	return s.queries.DeleteGroup(ctx, store.DeleteGroupParams{WorkspaceID: workspaceID, ID: groupID})
+	if err := s.queries.DeleteGroup(ctx, store.DeleteGroupParams{WorkspaceID: workspaceID, ID: groupID}); err != nil {
+		return fmt.Errorf("delete group %s: %w", groupID, err)
+	}
+	s.publishChange(ctx, workspaceID)
+	return nil
 }
 
 func convertGroup(row store.Group) api.Group {

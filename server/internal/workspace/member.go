@@ -89,6 +89,7 @@ func (s *Service) DeleteMembership(ctx context.Context, workspaceID, userID uuid
 		return apperror.NewNotFound("member", userID)
 	}
 	s.Events.Disconnect(ctx, event.GetMemberRoom(workspaceID, userID), "not_a_member")
+	s.publishChange(ctx, workspaceID)
 	return nil
 }
 
