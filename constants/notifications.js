@@ -19,5 +19,6 @@ export const NOTIFICATION_KINDS = {
   sla_risk: { icon: 'timer-outline', tone: 'red', toggle: 'slaRisk' },
   new_chat: { icon: 'chatbubbles-outline', tone: 'green', toggle: 'newChat' },
   reply_not_delivered: { icon: 'alert-circle-outline', tone: 'red' },
+  invitation_not_delivered: { icon: 'calendar-outline', tone: 'red' },
   chat_requeued: { icon: 'hourglass-outline', tone: 'amber' },
 };

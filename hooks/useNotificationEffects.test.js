@@ -16,6 +16,7 @@ const CHAT = { chatId: 'chat-1' };
 const THREADS = [
   ['Ticket', TICKET],
   ['Chat', CHAT],
+  ['Customer', { customerId: 'customer-1' }],
 ];
 
 let push;

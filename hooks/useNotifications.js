@@ -27,7 +27,7 @@ export function useMarkAllRead() {
   return useReadMutation(markAllNotificationsRead);
 }
 
-/** The mutation takes `{ticketId}` or `{chatId}`. */
+/** The mutation takes `{ticketId}`, `{chatId}` or `{customerId}`. */
 export function useMarkThreadRead() {
   return useReadMutation(markThreadNotificationsRead);
 }

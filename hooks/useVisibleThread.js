@@ -1,3 +1,4 @@
+import pickBy from 'lodash/pickBy';
 import { useMemo, useSyncExternalStore } from 'react';
 
 import { navigationRef } from '../navigation/navigationRef';
@@ -14,16 +15,17 @@ function useFocusedRouteParam(routeName, paramName) {
   });
 }
 
-/** Returns `{ticketId}` or `{chatId}` for the thread that the user can see now, or null. */
+/** Returns `{ticketId}`, `{chatId}` or `{customerId}` for the screen that the user can see now, or null. */
 export function useVisibleThread() {
   const ticketId = useFocusedRouteParam('Ticket', 'ticketId');
   const chatId = useFocusedRouteParam('Chat', 'chatId');
+  const customerId = useFocusedRouteParam('Customer', 'customerId');
   const isAppVisible = useIsAppVisible();
 
   return useMemo(() => {
-    if (!isAppVisible || !(ticketId || chatId)) {
+    if (!isAppVisible || !(ticketId || chatId || customerId)) {
       return null;
     }
-    return ticketId ? { ticketId } : { chatId };
-  }, [ticketId, chatId, isAppVisible]);
+    return pickBy({ ticketId, chatId, customerId });
+  }, [ticketId, chatId, customerId, isAppVisible]);
 }

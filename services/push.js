@@ -31,7 +31,7 @@ function getContent(notification) {
   return { title, body, data: data ?? {} };
 }
 
-/** The PushService. A notification's `data` is `{workspaceId, ticketId?, chatId?}`. */
+/** The PushService. A notification's `data` is `{workspaceId, ticketId?, chatId?, customerId?}`. */
 export const push = {
   register: (token, workspaceId) =>
     registerPushToken({ token, appId: Application.applicationId }, workspaceId),

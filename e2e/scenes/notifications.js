@@ -15,6 +15,7 @@ const EVERY_KIND = [
     quietReason: 'quiet_hours',
   },
   { kind: 'reply_not_delivered', subject: 'Change the delivery address' },
+  { kind: 'invitation_not_delivered', actorName: 'Maya Okafor', customerId: 'customer-1' },
   { kind: 'chat_requeued', chatId: 'chat-1', quietReason: 'paused' },
   { kind: 'new_chat', chatId: 'chat-1', isRead: true },
   { kind: 'mentioned', actorName: 'ليلى حداد', subject: 'تم خصم المبلغ مرتين', isRead: true },

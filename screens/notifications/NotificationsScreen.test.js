@@ -53,6 +53,19 @@ test.each([
   expect(getCurrentRoute()).toEqual({ name, params });
 });
 
+test('the row of an undelivered invitation opens its customer', async () => {
+  const params = { customerId: 'customer-1' };
+  renderList([
+    { ...NOTIFICATION, kind: 'invitation_not_delivered', ticketId: undefined, ...params },
+  ]);
+
+  await userEvent.press(
+    await screen.findByText('Maya Okafor did not get the invitation or its update.'),
+  );
+
+  expect(getCurrentRoute()).toEqual({ name: 'Customer', params });
+});
+
 test('"Mark all read" clears the unread state', async () => {
   fakeApi.on('POST /notifications/read', { workspaceId: WORKSPACE_ID, unreadCount: 0 });
   renderList();

@@ -11,6 +11,6 @@ export function useNotificationText({ kind, actorName, ticketId, ticketNumber, s
     title: t(`list.kindTitle.${kind}`, { name }),
     summary: ticketId
       ? joinDetails([`#${ticketNumber}`, subject])
-      : t(`list.chatSummary.${kind}`, { name }),
+      : t(`list.kindSummary.${kind}`, { name }),
   };
 }

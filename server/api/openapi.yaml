@@ -1964,7 +1964,7 @@ components:
           example: +1 415 555 0142
     NotificationKind:
       type: string
-      enum: [assigned, replied, mentioned, sla_risk, new_chat, reply_not_delivered, chat_requeued]
+      enum: [assigned, replied, mentioned, sla_risk, new_chat, reply_not_delivered, invitation_not_delivered, chat_requeued]
     QuietReason:
       type: string
       enum: [quiet_hours, paused]
@@ -1995,6 +1995,9 @@ components:
         chatId:
           type: string
           format: uuid
+        customerId:
+          type: string
+          format: uuid
         excerpt:
           type: string
         quietReason:
@@ -2023,6 +2026,9 @@ components:
           type: string
           format: uuid
         chatId:
+          type: string
+          format: uuid
+        customerId:
           type: string
           format: uuid
     UnreadNotificationCount:
@@ -2218,6 +2224,9 @@ components:
           type: string
           format: uuid
         chatId:
+          type: string
+          format: uuid
+        customerId:
           type: string
           format: uuid
     Push:

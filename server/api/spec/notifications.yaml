@@ -106,7 +106,17 @@ components:
   schemas:
     NotificationKind:
       type: string
-      enum: [assigned, replied, mentioned, sla_risk, new_chat, reply_not_delivered, chat_requeued]
+      enum:
+        [
+          assigned,
+          replied,
+          mentioned,
+          sla_risk,
+          new_chat,
+          reply_not_delivered,
+          invitation_not_delivered,
+          chat_requeued,
+        ]
     QuietReason:
       type: string
       enum: [quiet_hours, paused]
@@ -125,6 +135,7 @@ components:
         ticketNumber: { type: integer, x-go-type-skip-optional-pointer: true }
         subject: { type: string }
         chatId: { type: string, format: uuid }
+        customerId: { type: string, format: uuid }
         excerpt: { type: string }
         quietReason: { $ref: '#/components/schemas/QuietReason' }
         isRead: { type: boolean }
@@ -142,6 +153,7 @@ components:
       properties:
         ticketId: { type: string, format: uuid }
         chatId: { type: string, format: uuid }
+        customerId: { type: string, format: uuid }
     UnreadNotificationCount:
       type: object
       description: Also the payload of the `notification:count` socket event, which every socket of the user receives.
@@ -287,6 +299,7 @@ components:
         workspaceId: { type: string, format: uuid }
         ticketId: { type: string, format: uuid }
         chatId: { type: string, format: uuid }
+        customerId: { type: string, format: uuid }
     Push:
       type: object
       description: Payload of the `push:show` socket event. The app answers with `push:received`.

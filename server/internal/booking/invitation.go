@@ -41,8 +41,11 @@ func (s *Service) queueInvitation(ctx context.Context, booking store.BookingDeta
 	if !isCancelled(booking) {
 		message.Action = &email.Action{Label: translate("join"), URL: booking.MeetingURL}
 	}
-	_, err = s.emails.QueueEmail(ctx, message)
-	return err
+	queued, err := s.emails.QueueEmail(ctx, message)
+	if err != nil {
+		return err
+	}
+	return s.queries.UpdateBookingEmail(ctx, store.UpdateBookingEmailParams{ID: booking.ID, OutboundEmailID: queued.ID})
 }
 
 // formatMeetingTime uses the workspace's timezone, because the customer's is unknown.

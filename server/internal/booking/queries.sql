@@ -12,6 +12,10 @@ SELECT * FROM booking_details WHERE workspace_id = @workspace_id AND agent_id = 
 -- name: GetBookingByIdempotencyKey :one
 SELECT * FROM booking_details WHERE workspace_id = @workspace_id AND agent_id = @agent_id AND idempotency_key = @idempotency_key;
 
+-- name: GetBookingByOutboundEmail :one
+SELECT * FROM booking_details
+WHERE booking_details.id = (SELECT bookings.id FROM bookings WHERE outbound_email_id = sqlc.arg(outbound_email_id)::uuid);
+
 -- name: GetLatestMeetingURL :one
 SELECT meeting_url FROM bookings WHERE workspace_id = @workspace_id AND agent_id = @agent_id ORDER BY created_at DESC LIMIT 1;
 
@@ -31,3 +35,6 @@ UPDATE bookings SET status = 'rescheduled', starts_at = @starts_at, ends_at = @e
 
 -- name: CancelBooking :exec
 UPDATE bookings SET status = 'cancelled', cancel_reason = @cancel_reason, sequence_number = sequence_number + 1 WHERE id = @id;
+
+-- name: UpdateBookingEmail :exec
+UPDATE bookings SET outbound_email_id = sqlc.arg(outbound_email_id)::uuid WHERE id = @id;

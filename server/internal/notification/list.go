@@ -70,6 +70,7 @@ func buildNotification(row store.Notification) api.Notification {
 		TicketNumber: row.TicketNumber,
 		Subject:      row.Subject,
 		ChatID:       row.ChatID,
+		CustomerID:   row.CustomerID,
 		Excerpt:      row.Excerpt,
 		QuietReason:  api.QuietReason(row.QuietReason),
 		IsRead:       row.IsRead,

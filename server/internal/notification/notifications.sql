@@ -2,11 +2,12 @@
 -- Inserts nothing if the recipient is not a member or is being removed. Waiting for the removal could
 -- deadlock, because it needs the ticket that the caller has locked.
 INSERT INTO notifications (
-  id, workspace_id, user_id, kind, actor_name, ticket_id, ticket_number, subject, chat_id, excerpt, quiet_reason, created_at
+  id, workspace_id, user_id, kind, actor_name, ticket_id, ticket_number, subject, chat_id, customer_id, excerpt,
+  quiet_reason, created_at
 )
 SELECT @id, memberships.workspace_id, memberships.user_id, @kind,
   coalesce((SELECT display_name FROM users WHERE users.id = @actor_id), @actor_name::text),
-  sqlc.narg(ticket_id), @ticket_number, @subject, sqlc.narg(chat_id), @excerpt, @quiet_reason, @now
+  sqlc.narg(ticket_id), @ticket_number, @subject, sqlc.narg(chat_id), sqlc.narg(customer_id), @excerpt, @quiet_reason, @now
 FROM memberships
 WHERE memberships.workspace_id = @workspace_id AND memberships.user_id = @user_id
 FOR KEY SHARE SKIP LOCKED
@@ -22,7 +23,8 @@ LIMIT @row_limit;
 UPDATE notifications SET is_read = true
 WHERE workspace_id = @workspace_id AND user_id = @user_id AND NOT is_read
   AND (sqlc.narg(ticket_id)::uuid IS NULL OR ticket_id = sqlc.narg(ticket_id))
-  AND (sqlc.narg(chat_id)::uuid IS NULL OR chat_id = sqlc.narg(chat_id));
+  AND (sqlc.narg(chat_id)::uuid IS NULL OR chat_id = sqlc.narg(chat_id))
+  AND (sqlc.narg(customer_id)::uuid IS NULL OR customer_id = sqlc.narg(customer_id));
 
 -- name: CountUnread :one
 SELECT count(*)::integer FROM notifications WHERE workspace_id = @workspace_id AND user_id = @user_id AND NOT is_read;

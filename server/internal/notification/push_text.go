@@ -26,7 +26,7 @@ func buildPush(pushID uuid.UUID, source store.Notification, locale api.Locale) a
 		ID:    pushID,
 		Title: localization.Translate(locale, messageID+".title", values),
 		Body:  strings.TrimSpace(summary + "\n" + source.Excerpt),
-		Data:  api.PushTarget{WorkspaceID: source.WorkspaceID, TicketID: source.TicketID, ChatID: source.ChatID},
+		Data:  api.PushTarget{WorkspaceID: source.WorkspaceID, TicketID: source.TicketID, ChatID: source.ChatID, CustomerID: source.CustomerID},
 	}
 }
 

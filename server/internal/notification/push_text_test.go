@@ -24,6 +24,7 @@ func TestPushTextOfEachKind(t *testing.T) {
 		{notification.Event{Kind: notification.KindMentioned, ActorName: "<b>{{.Number}}"}, "<b>{{.Number}} mentioned you", "#7 · Refund"},
 		{notification.Event{Kind: notification.KindSLARisk}, "SLA at risk", "#7 · Refund"},
 		{notification.Event{Kind: notification.KindReplyNotDelivered}, "Your reply was not delivered", "#7 · Refund"},
+		{notification.Event{Kind: notification.KindInvitationNotDelivered, ActorName: "Maya"}, "Your meeting email was not delivered", "Maya did not get the invitation or its update."},
 		{notification.Event{Kind: notification.KindNewChat}, "New chat", "A visitor is waiting for you."},
 		{notification.Event{Kind: notification.KindChatRequeued}, "You are now Away", "A chat waited 2 minutes for you, so it went back to the queue."},
 	} {

@@ -13,15 +13,16 @@ import (
 	"github.com/covedesk/covedesk/server/internal/textinput"
 )
 
-// The kinds of event. The last two have no toggle, because they report that the agent's own work failed.
+// The kinds of event. The last three have no toggle, because they report that the agent's own work failed.
 const (
-	KindAssigned          = api.NotificationKindAssigned
-	KindReplied           = api.NotificationKindReplied
-	KindMentioned         = api.NotificationKindMentioned
-	KindSLARisk           = api.NotificationKindSLARisk
-	KindNewChat           = api.NotificationKindNewChat
-	KindReplyNotDelivered = api.NotificationKindReplyNotDelivered
-	KindChatRequeued      = api.NotificationKindChatRequeued
+	KindAssigned               = api.NotificationKindAssigned
+	KindReplied                = api.NotificationKindReplied
+	KindMentioned              = api.NotificationKindMentioned
+	KindSLARisk                = api.NotificationKindSLARisk
+	KindNewChat                = api.NotificationKindNewChat
+	KindReplyNotDelivered      = api.NotificationKindReplyNotDelivered
+	KindInvitationNotDelivered = api.NotificationKindInvitationNotDelivered
+	KindChatRequeued           = api.NotificationKindChatRequeued
 )
 
 // Three texts of this length stay below the 4 KB payload limit of APNs and FCM.
@@ -41,6 +42,7 @@ type Event struct {
 	TicketNumber int
 	Subject      string
 	ChatID       uuid.UUID
+	CustomerID   uuid.UUID
 	// Excerpt is the text of the message, of any length.
 	Excerpt string
 }
@@ -77,6 +79,7 @@ func (s *Service) notifyRecipient(ctx context.Context, event Event, userID uuid.
 		TicketNumber: event.TicketNumber,
 		Subject:      shortenText(event.Subject),
 		ChatID:       getOptionalID(event.ChatID),
+		CustomerID:   getOptionalID(event.CustomerID),
 		Excerpt:      shortenText(event.Excerpt),
 		QuietReason:  string(recipientPrefs.getQuietReason(now)),
 		Now:          now,

@@ -30,7 +30,7 @@ func (s *Service) GetSummary(ctx context.Context, actor identity.Actor) (api.Not
 // MarkRead marks the actor's notifications that match filter as read, on every device.
 func (s *Service) MarkRead(ctx context.Context, actor identity.Actor, filter api.NotificationFilter) (api.UnreadNotificationCount, error) {
 	rowCount, err := s.queries.MarkRead(ctx, store.MarkReadParams{
-		WorkspaceID: actor.WorkspaceID, UserID: actor.UserID, TicketID: filter.TicketID, ChatID: filter.ChatID,
+		WorkspaceID: actor.WorkspaceID, UserID: actor.UserID, TicketID: filter.TicketID, ChatID: filter.ChatID, CustomerID: filter.CustomerID,
 	})
 	if err != nil {
 		return api.UnreadNotificationCount{}, fmt.Errorf("mark notifications of user %s as read: %w", actor.UserID, err)

@@ -73,7 +73,7 @@ func constructServices(ctx context.Context, dependencies *platform.Dependencies)
 	s.Tickets = ticket.NewService(dependencies, s.Workspaces, s.Customers, s.Attachments, s.Emails, s.Notifications)
 	s.Mailboxes = mailbox.NewService(dependencies, s.Workspaces, s.Customers, s.Attachments, s.Emails, s.Tickets)
 	s.Chats = chat.NewService(dependencies, s.Workspaces, s.Customers, s.Tickets, s.Notifications)
-	s.Bookings = booking.NewService(dependencies, s.Auth, s.Workspaces, s.Emails)
+	s.Bookings = booking.NewService(dependencies, s.Auth, s.Workspaces, s.Emails, s.Notifications)
 	s.Memberships = membership.NewService(dependencies.DB, s.Auth, s.Workspaces, s.Tickets, s.Chats, s.Bookings)
 	s.CrashReports = crashreport.NewService(dependencies)
 	return s, nil
