@@ -151,17 +151,3 @@ func TestSentContentIsErased(t *testing.T) {
 
 	assert.Equal(t, outboxRow{status: email.StatusSent, attemptCount: 1}, getOutboxRow(t, server, queued.ID))
 }
-
-func TestPruneDeletesOnlyAccountEmails(t *testing.T) {
-	t.Parallel()
-	server := testserver.Start(t)
-	queueEmail(t, server, email.Message{})
-	reply := queueEmail(t, server, email.Message{WorkspaceID: server.CreateWorkspace("Northwind").ID})
-	server.FakeClock.Advance(31 * 24 * time.Hour)
-
-	require.NoError(t, server.Emails.PruneEmails(t.Context()))
-
-	var remainingIDs []uuid.UUID
-	require.NoError(t, server.DB.QueryRow(t.Context(), "SELECT array_agg(id) FROM outbound_emails").Scan(&remainingIDs))
-	assert.Equal(t, []uuid.UUID{reply.ID}, remainingIDs)
-}

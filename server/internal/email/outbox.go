@@ -15,7 +15,8 @@ import (
 // SendTask is the task type whose handler is SendEmail.
 const SendTask = "email:send"
 
-const accountEmailRetention = 30 * 24 * time.Hour
+// A finished email is kept so that a late bounce or answer is recognized.
+const retentionPeriod = 30 * 24 * time.Hour
 
 // DeliveryListener runs in the transaction that changes an email to StatusSent or StatusFailed.
 type DeliveryListener func(ctx context.Context, emailID uuid.UUID, status Status) error
@@ -42,6 +43,7 @@ func (s *Service) QueueEmail(ctx context.Context, message Message) (Queued, erro
 		SenderAddress:    senderAddress,
 		EncryptedContent: s.Cipher.Encrypt(string(content)),
 		NextAttemptAt:    s.Clock.Now(),
+		IsAutomatic:      message.IsAutomatic,
 	}
 	if message.WorkspaceID != uuid.Nil {
 		row.WorkspaceID = &message.WorkspaceID
@@ -82,9 +84,9 @@ func (s *Service) RecordBounce(ctx context.Context, workspaceID uuid.UUID, messa
 	})
 }
 
-// PruneEmails deletes the rows of old account emails. A workspace's rows hold the delivery state of ticket replies, and remain.
+// PruneEmails deletes the old, finished emails that nothing refers to.
 func (s *Service) PruneEmails(ctx context.Context) error {
-	return s.queries.DeleteAccountEmails(ctx, s.Clock.Now().Add(-accountEmailRetention))
+	return s.queries.DeleteUnreferencedEmails(ctx, s.Clock.Now().Add(-retentionPeriod))
 }
 
 func (s *Service) notifyListeners(ctx context.Context, emailID uuid.UUID, status Status) error {

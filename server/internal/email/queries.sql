@@ -12,8 +12,8 @@ LIMIT 1;
 SELECT EXISTS (SELECT FROM mailboxes WHERE workspace_id = @workspace_id);
 
 -- name: CreateEmail :exec
-INSERT INTO outbound_emails (id, workspace_id, message_id, sender_address, encrypted_content, next_attempt_at)
-VALUES (@id, @workspace_id, @message_id, @sender_address, @encrypted_content, @next_attempt_at);
+INSERT INTO outbound_emails (id, workspace_id, message_id, sender_address, encrypted_content, next_attempt_at, is_automatic)
+VALUES (@id, @workspace_id, @message_id, @sender_address, @encrypted_content, @next_attempt_at, @is_automatic);
 
 -- name: ListDueEmailIDs :many
 SELECT id FROM outbound_emails WHERE status = 'pending' AND next_attempt_at <= @now ORDER BY next_attempt_at, id LIMIT 500;
@@ -54,5 +54,13 @@ UPDATE outbound_emails SET status = 'failed', last_error = 'bounced', encrypted_
 WHERE workspace_id = @workspace_id AND message_id = @message_id AND status <> 'failed'
 RETURNING id;
 
--- name: DeleteAccountEmails :exec
-DELETE FROM outbound_emails WHERE workspace_id IS NULL AND status <> 'pending' AND next_attempt_at < @cutoff;
+-- name: DeleteUnreferencedEmails :exec
+-- A message's row holds its delivery state. The row of an email from another workspace's support address
+-- keeps the answer out of that workspace.
+DELETE FROM outbound_emails
+WHERE (is_automatic OR status = 'failed') AND status <> 'pending' AND next_attempt_at < @cutoff
+  AND NOT EXISTS (SELECT FROM messages WHERE messages.outbound_email_id = outbound_emails.id)
+  AND NOT EXISTS (
+    SELECT FROM mailboxes
+    WHERE mailboxes.address = lower(outbound_emails.sender_address) AND mailboxes.workspace_id <> outbound_emails.workspace_id
+  );
