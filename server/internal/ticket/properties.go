@@ -14,6 +14,7 @@ import (
 	"github.com/covedesk/covedesk/server/internal/nullvalue"
 	"github.com/covedesk/covedesk/server/internal/textinput"
 	"github.com/covedesk/covedesk/server/internal/ticket/store"
+	"github.com/covedesk/covedesk/server/internal/workspace"
 )
 
 const maximumTagCount = 20
@@ -58,10 +59,10 @@ func validateReassignment(before, after store.Ticket, actor identity.Actor) erro
 }
 
 func validateStatusChange(before, after store.Ticket) error {
-	if after.Status != before.Status && (after.Status == statusNew || after.Status == statusClosed) {
-		return apperror.NewInvalid("status", "must be open, pending or solved, got %q", after.Status)
+	if after.Status == before.Status {
+		return nil
 	}
-	return nil
+	return workspace.ValidateRequestedStatus(api.TicketStatus(after.Status))
 }
 
 func validateTagCount(tags []string) error {

@@ -40,8 +40,10 @@ func (s *Service) CreateMacro(ctx context.Context, workspaceID uuid.UUID, shortc
 	if err := contract.ValidateModel(macro); err != nil {
 		return api.Macro{}, err
 	}
-	if status := actions.Status; status != nil && (*status == api.TicketStatusNew || *status == api.TicketStatusClosed) {
-		return api.Macro{}, apperror.NewInvalid("status", "must be open, pending or solved, got %q", *status)
+	if actions.Status != nil {
+		if err := ValidateRequestedStatus(*actions.Status); err != nil {
+			return api.Macro{}, err
+		}
 	}
 	encodedActions, err := json.Marshal(actions)
 	if err != nil {
