@@ -142,6 +142,19 @@ test('a mention chosen in the picker is stored with the note', async ({
   });
 });
 
+test('the thread loads the thumbnail of an image, and the viewer loads the file', async ({
+  page,
+}) => {
+  await attachFiles(page, 'Library', IMAGE_FILE);
+  await page.getByRole('button', { name: 'Send reply' }).click();
+  const tile = page.getByRole('button', { name: 'Open logo.png' });
+
+  await expect(tile.locator('img')).toHaveAttribute('src', /\/thumbnail\?/);
+  await expect(tile.locator('img')).not.toHaveJSProperty('naturalWidth', 0);
+  await tile.click();
+  await expect(page.getByRole('img', { name: 'logo.png' })).toHaveAttribute('src', /\/content\?/);
+});
+
 test('a sent image opens in the viewer and zooms on a double tap', async ({
   page,
   listMessages,

@@ -41,3 +41,7 @@ export function isFileRefusal(error) {
 export function getImageSource({ id, url }) {
   return { uri: url, cacheKey: id };
 }
+
+export function getThumbnailSource({ id, thumbnailUrl }) {
+  return getImageSource({ id: `${id}-thumbnail`, url: thumbnailUrl });
+}

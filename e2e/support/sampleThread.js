@@ -18,7 +18,8 @@ const STATEMENT_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="800" heigh
 const getTimeFromNow = (minutes) => new Date(Date.now() + minutes * 60_000).toISOString();
 
 export function createAttachment(name, mime) {
-  return { id: name, name, mime, sizeBytes: 184_000, url: SERVER_URL + IMAGE_PATH };
+  const url = SERVER_URL + IMAGE_PATH;
+  return { id: name, name, mime, sizeBytes: 184_000, url, thumbnailUrl: url };
 }
 
 const COLLEAGUE = { authorType: 'agent', authorName: 'Priya Nair' };

@@ -74,27 +74,27 @@ paths:
       x-timeout-seconds: 600
       parameters:
         - $ref: '#/components/parameters/ID'
-        - name: token
-          in: query
-          required: true
-          schema: {type: string, maxLength: 1000, example: signed-token}
+        - $ref: '#/components/parameters/DownloadToken'
       responses:
         '200':
-          description: The file, as a download.
-          headers:
-            Content-Disposition:
-              required: true
-              schema:
-                type: string
-            Content-Security-Policy:
-              required: true
-              schema:
-                type: string
-          content:
-            '*/*':
-              schema:
-                type: string
-                format: binary
+          $ref: '#/components/responses/Download'
+        default:
+          $ref: '#/components/responses/Failure'
+  /attachments/{id}/thumbnail:
+    get:
+      operationId: downloadThumbnail
+      summary: Download an image's thumbnail through its signed URL
+      description: |
+        An upright JPEG or PNG of at most 480 pixels on its short side and 1,280 on its long side.
+        An image that cannot be scaled, or whose thumbnail would be no smaller, is served as it is.
+      security: []
+      x-timeout-seconds: 600
+      parameters:
+        - $ref: '#/components/parameters/ID'
+        - $ref: '#/components/parameters/DownloadToken'
+      responses:
+        '200':
+          $ref: '#/components/responses/Download'
         default:
           $ref: '#/components/responses/Failure'
   /auth/login:
@@ -1119,6 +1119,63 @@ paths:
           $ref: '#/components/responses/Failure'
 # Socket.IO payloads of live chat. docs/chat.md lists the events.
 components:
+  parameters:
+    DownloadToken:
+      name: token
+      in: query
+      required: true
+      schema:
+        type: string
+        maxLength: 1000
+        example: signed-token
+    ID:
+      name: id
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
+    Cursor:
+      name: cursor
+      in: query
+      description: The `nextCursor` of the previous page.
+      allowEmptyValue: true
+      x-go-type-skip-optional-pointer: true
+      schema:
+        type: string
+        maxLength: 2000
+    SearchQuery:
+      name: q
+      in: query
+      description: Words in any order. Letter case and accents are ignored.
+      allowEmptyValue: true
+      x-go-type-skip-optional-pointer: true
+      schema:
+        type: string
+        maxLength: 200
+  responses:
+    Download:
+      description: The file, as a download.
+      headers:
+        Content-Disposition:
+          required: true
+          schema:
+            type: string
+        Content-Security-Policy:
+          required: true
+          schema:
+            type: string
+      content:
+        '*/*':
+          schema:
+            type: string
+            format: binary
+    Failure:
+      description: The request failed. A 429 carries `Retry-After` in seconds.
+      content:
+        application/json:
+          schema:
+            $ref: '#/components/schemas/ErrorResponse'
   schemas:
     Attachment:
       type: object
@@ -1130,6 +1187,10 @@ components:
         url:
           type: string
           description: A signed download URL that is valid for one hour.
+        thumbnailUrl:
+          type: string
+          description: The signed URL of the thumbnail, which expires with `url`. Only an image has one.
+          x-go-type-skip-optional-pointer: true
         mime:
           type: string
         sizeBytes:
@@ -2861,39 +2922,6 @@ components:
       in: header
       name: X-Workspace
       description: The id of a workspace that the user is a member of.
-  parameters:
-    ID:
-      name: id
-      in: path
-      required: true
-      schema:
-        type: string
-        format: uuid
-    Cursor:
-      name: cursor
-      in: query
-      description: The `nextCursor` of the previous page.
-      allowEmptyValue: true
-      x-go-type-skip-optional-pointer: true
-      schema:
-        type: string
-        maxLength: 2000
-    SearchQuery:
-      name: q
-      in: query
-      description: Words in any order. Letter case and accents are ignored.
-      allowEmptyValue: true
-      x-go-type-skip-optional-pointer: true
-      schema:
-        type: string
-        maxLength: 200
-  responses:
-    Failure:
-      description: The request failed. A 429 carries `Retry-After` in seconds.
-      content:
-        application/json:
-          schema:
-            $ref: '#/components/schemas/ErrorResponse'
   # The events that a client can send on each Socket.IO namespace, with the name of the payload's schema.
   x-socket-events:
     /:

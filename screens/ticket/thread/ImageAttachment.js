@@ -7,7 +7,7 @@ import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import { RADIUS } from '../../../constants/tokens';
 import { useStyles } from '../../../context/ThemeProvider';
-import { getImageSource } from '../../../utils/attachments';
+import { getThumbnailSource } from '../../../utils/attachments';
 
 export default function ImageAttachment({ attachment, isAlone }) {
   const { t } = useTranslation('ticket');
@@ -23,7 +23,7 @@ export default function ImageAttachment({ attachment, isAlone }) {
       <Icon name="image-outline" size={28} />
       <Image
         accessibilityLabel=""
-        source={getImageSource(attachment)}
+        source={getThumbnailSource(attachment)}
         style={StyleSheet.absoluteFill}
       />
     </Touchable>

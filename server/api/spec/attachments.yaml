@@ -51,21 +51,41 @@ paths:
       x-timeout-seconds: 600
       parameters:
         - $ref: '#/components/parameters/ID'
-        - name: token
-          in: query
-          required: true
-          schema: { type: string, maxLength: 1000, example: signed-token }
+        - $ref: '#/components/parameters/DownloadToken'
       responses:
-        '200':
-          description: The file, as a download.
-          headers:
-            Content-Disposition: { required: true, schema: { type: string } }
-            Content-Security-Policy: { required: true, schema: { type: string } }
-          content:
-            '*/*':
-              schema: { type: string, format: binary }
+        '200': { $ref: '#/components/responses/Download' }
+        default: { $ref: '#/components/responses/Failure' }
+  /attachments/{id}/thumbnail:
+    get:
+      operationId: downloadThumbnail
+      summary: Download an image's thumbnail through its signed URL
+      description: |
+        An upright JPEG or PNG of at most 480 pixels on its short side and 1,280 on its long side.
+        An image that cannot be scaled, or whose thumbnail would be no smaller, is served as it is.
+      security: []
+      x-timeout-seconds: 600
+      parameters:
+        - $ref: '#/components/parameters/ID'
+        - $ref: '#/components/parameters/DownloadToken'
+      responses:
+        '200': { $ref: '#/components/responses/Download' }
         default: { $ref: '#/components/responses/Failure' }
 components:
+  parameters:
+    DownloadToken:
+      name: token
+      in: query
+      required: true
+      schema: { type: string, maxLength: 1000, example: signed-token }
+  responses:
+    Download:
+      description: The file, as a download.
+      headers:
+        Content-Disposition: { required: true, schema: { type: string } }
+        Content-Security-Policy: { required: true, schema: { type: string } }
+      content:
+        '*/*':
+          schema: { type: string, format: binary }
   schemas:
     Attachment:
       type: object
@@ -73,6 +93,10 @@ components:
       properties:
         id: { type: string, format: uuid }
         url: { type: string, description: A signed download URL that is valid for one hour. }
+        thumbnailUrl:
+          type: string
+          description: The signed URL of the thumbnail, which expires with `url`. Only an image has one.
+          x-go-type-skip-optional-pointer: true
         mime: { type: string }
         sizeBytes: { type: integer, format: int64 }
         name: { type: string }

@@ -10,7 +10,7 @@ import (
 	"github.com/google/uuid"
 
 	"github.com/covedesk/covedesk/server/internal/apperror"
-	"github.com/covedesk/covedesk/server/internal/database"
+	"github.com/covedesk/covedesk/server/internal/attachment/store"
 	"github.com/covedesk/covedesk/server/internal/signing"
 )
 
@@ -21,9 +21,10 @@ const (
 )
 
 const (
-	tokenAudience   = "attachment"
-	contentEndpoint = "content"
-	linkEndpoint    = "link"
+	tokenAudience     = "attachment"
+	contentEndpoint   = "content"
+	thumbnailEndpoint = "thumbnail"
+	linkEndpoint      = "link"
 )
 
 // Download is an open file. The caller closes Content.
@@ -37,8 +38,8 @@ type Download struct {
 // CreateEmailLink returns a download URL for a file that is too large to send in an email.
 func (s *Service) CreateEmailLink(id uuid.UUID) (url string, expiresAt time.Time, err error) {
 	expiresAt = s.Clock.Now().Add(EmailLinkLifetime)
-	url, err = s.signURL(id, linkEndpoint, expiresAt)
-	return url, expiresAt, err
+	token, err := s.Signer.Sign(tokenAudience, id, expiresAt)
+	return s.buildURL(id, linkEndpoint, token), expiresAt, err
 }
 
 // ResolveEmailLink returns the download URL for the token of an email link that has not expired.
@@ -52,36 +53,41 @@ func (s *Service) ResolveEmailLink(token string) (string, error) {
 
 // OpenDownload opens the file of a signed URL.
 func (s *Service) OpenDownload(ctx context.Context, id uuid.UUID, token string) (Download, error) {
-	signedID, err := s.Signer.Verify(tokenAudience, token)
-	if errors.Is(err, signing.ErrExpired) {
-		return Download{}, apperror.New(apperror.KindForbidden, "download_expired", "the download link of attachment %s has expired", id)
-	}
-	if err != nil || signedID != id {
-		return Download{}, apperror.NewNotFound("attachment", id)
-	}
-	row, err := s.queries.GetAttachment(ctx, id)
-	if database.IsNoRows(err) {
-		return Download{}, apperror.NewNotFound("attachment", id)
-	}
+	row, err := s.getSignedAttachment(ctx, id, token)
 	if err != nil {
-		return Download{}, fmt.Errorf("get attachment %s: %w", id, err)
+		return Download{}, err
 	}
-	content, err := s.OpenContent(ctx, id)
-	return Download{Name: row.Name, Mime: row.Mime, SizeBytes: row.SizeBytes, Content: content}, err
+	return s.openFile(ctx, row)
 }
 
 // OpenContent opens a file without an access check. The caller closes the reader.
 func (s *Service) OpenContent(ctx context.Context, id uuid.UUID) (io.ReadCloser, error) {
-	reader, err := s.storage.NewReader(ctx, buildStorageKey(id), nil)
-	if err != nil {
-		return nil, fmt.Errorf("open content of attachment %s: %w", id, err)
-	}
-	return reader, nil
+	return s.openStoredContent(ctx, buildStorageKey(id))
 }
 
-func (s *Service) signURL(id uuid.UUID, endpoint string, expiresAt time.Time) (string, error) {
-	token, err := s.Signer.Sign(tokenAudience, id, expiresAt)
-	return s.buildURL(id, endpoint, token), err
+// getSignedAttachment is the access check of every signed URL.
+func (s *Service) getSignedAttachment(ctx context.Context, id uuid.UUID, token string) (store.Attachment, error) {
+	signedID, err := s.Signer.Verify(tokenAudience, token)
+	if errors.Is(err, signing.ErrExpired) {
+		return store.Attachment{}, apperror.New(apperror.KindForbidden, "download_expired", "the download link of attachment %s has expired", id)
+	}
+	if err != nil || signedID != id {
+		return store.Attachment{}, apperror.NewNotFound("attachment", id)
+	}
+	return s.getAttachmentRow(ctx, id)
+}
+
+func (s *Service) openFile(ctx context.Context, row store.Attachment) (Download, error) {
+	content, err := s.OpenContent(ctx, row.ID)
+	return Download{Name: row.Name, Mime: row.Mime, SizeBytes: row.SizeBytes, Content: content}, err
+}
+
+func (s *Service) openStoredContent(ctx context.Context, key string) (io.ReadCloser, error) {
+	reader, err := s.storage.NewReader(ctx, key, nil)
+	if err != nil {
+		return nil, fmt.Errorf("open stored content %s: %w", key, err)
+	}
+	return reader, nil
 }
 
 func (s *Service) buildURL(id uuid.UUID, endpoint, token string) string {

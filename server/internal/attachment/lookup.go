@@ -9,6 +9,7 @@ import (
 	"github.com/covedesk/covedesk/server/api"
 	"github.com/covedesk/covedesk/server/internal/apperror"
 	"github.com/covedesk/covedesk/server/internal/attachment/store"
+	"github.com/covedesk/covedesk/server/internal/database"
 )
 
 // Index holds attachments by id.
@@ -46,6 +47,14 @@ func (s *Service) GetAttachment(ctx context.Context, workspaceID, id uuid.UUID) 
 	return index[id], err
 }
 
+func (s *Service) getAttachmentRow(ctx context.Context, id uuid.UUID) (store.Attachment, error) {
+	row, err := s.queries.GetAttachment(ctx, id)
+	if database.IsNoRows(err) {
+		return row, apperror.NewNotFound("attachment", id)
+	}
+	return row, err
+}
+
 func (s *Service) buildIndex(rows []store.Attachment) (Index, error) {
 	index := make(Index, len(rows))
 	for _, row := range rows {
@@ -59,6 +68,10 @@ func (s *Service) buildIndex(rows []store.Attachment) (Index, error) {
 }
 
 func (s *Service) convertAttachment(row store.Attachment) (api.Attachment, error) {
-	url, err := s.signURL(row.ID, contentEndpoint, s.Clock.Now().Add(DownloadURLLifetime))
-	return api.Attachment{ID: row.ID, URL: url, Mime: row.Mime, SizeBytes: row.SizeBytes, Name: row.Name}, err
+	token, err := s.Signer.Sign(tokenAudience, row.ID, s.Clock.Now().Add(DownloadURLLifetime))
+	attachment := api.Attachment{ID: row.ID, URL: s.buildURL(row.ID, contentEndpoint, token), Mime: row.Mime, SizeBytes: row.SizeBytes, Name: row.Name}
+	if isImage(row) {
+		attachment.ThumbnailURL = s.buildURL(row.ID, thumbnailEndpoint, token)
+	}
+	return attachment, err
 }

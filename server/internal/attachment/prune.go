@@ -45,9 +45,12 @@ func (s *Service) getUnclaimedCutoff() time.Time {
 	return s.Clock.Now().Add(-UnclaimedLifetime)
 }
 
+// deleteContent deletes the file and its thumbnail from storage.
 func (s *Service) deleteContent(ctx context.Context, id uuid.UUID) error {
-	if err := s.storage.Delete(ctx, buildStorageKey(id)); err != nil && gcerrors.Code(err) != gcerrors.NotFound {
-		return fmt.Errorf("delete content of attachment %s: %w", id, err)
+	for _, key := range []string{buildStorageKey(id), buildThumbnailKey(id)} {
+		if err := s.storage.Delete(ctx, key); err != nil && gcerrors.Code(err) != gcerrors.NotFound {
+			return fmt.Errorf("delete stored content %s: %w", key, err)
+		}
 	}
 	return nil
 }

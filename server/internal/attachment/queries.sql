@@ -18,6 +18,10 @@ WHERE workspace_id = @workspace_id
   AND created_at >= @created_since
 RETURNING *;
 
+-- name: SetThumbnail :one
+UPDATE attachments SET thumbnail_mime = @thumbnail_mime, thumbnail_size_bytes = @thumbnail_size_bytes WHERE id = @id
+RETURNING *;
+
 -- name: DeleteUnclaimedAttachments :many
 DELETE FROM attachments
 WHERE id IN (

@@ -5,6 +5,8 @@ import (
 	"context"
 	"fmt"
 
+	"golang.org/x/sync/semaphore"
+
 	"github.com/covedesk/covedesk/server/internal/attachment/store"
 	"github.com/covedesk/covedesk/server/internal/platform"
 )
@@ -27,8 +29,9 @@ const (
 // Service implements the package's operations.
 type Service struct {
 	*platform.Dependencies
-	queries *store.Queries
-	storage *storage
+	queries            *store.Queries
+	storage            *storage
+	thumbnailSemaphore *semaphore.Weighted
 }
 
 // NewService opens STORAGE_URL and returns a Service.
@@ -37,5 +40,10 @@ func NewService(ctx context.Context, dependencies *platform.Dependencies) (*Serv
 	if err != nil {
 		return nil, fmt.Errorf("STORAGE_URL must name a writable file:// directory or an s3:// bucket: %w", err)
 	}
-	return &Service{Dependencies: dependencies, queries: store.New(dependencies.DB), storage: opened}, nil
+	return &Service{
+		Dependencies:       dependencies,
+		queries:            store.New(dependencies.DB),
+		storage:            opened,
+		thumbnailSemaphore: semaphore.NewWeighted(thumbnailConcurrency),
+	}, nil
 }

@@ -34,7 +34,7 @@ func TestOnlyTheListedOperationsArePublic(t *testing.T) {
 		operationIDs = append(operationIDs, operation.OperationID)
 	}
 
-	assert.Equal(t, []string{"answerChallenge", "createCrashReport", "downloadAttachment", "getServerInfo", "requestPasswordReset", "signIn"}, operationIDs)
+	assert.Equal(t, []string{"answerChallenge", "createCrashReport", "downloadAttachment", "downloadThumbnail", "getServerInfo", "requestPasswordReset", "signIn"}, operationIDs)
 }
 
 func TestEveryOperationRefusesMissingToken(t *testing.T) {

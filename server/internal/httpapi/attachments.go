@@ -36,15 +36,24 @@ func (h *handlers) GetAttachment(ctx context.Context, request GetAttachmentReque
 
 func (h *handlers) DownloadAttachment(ctx context.Context, request DownloadAttachmentRequestObject) (DownloadAttachmentResponseObject, error) {
 	download, err := h.Attachments.OpenDownload(ctx, request.ID, request.Params.Token)
-	return DownloadAttachment200AsteriskResponse{
+	return DownloadAttachment200AsteriskResponse{buildDownloadResponse(download)}, err
+}
+
+func (h *handlers) DownloadThumbnail(ctx context.Context, request DownloadThumbnailRequestObject) (DownloadThumbnailResponseObject, error) {
+	download, err := h.Attachments.OpenThumbnail(ctx, request.ID, request.Params.Token)
+	return DownloadThumbnail200AsteriskResponse{buildDownloadResponse(download)}, err
+}
+
+func buildDownloadResponse(download attachment.Download) DownloadAsteriskResponse {
+	return DownloadAsteriskResponse{
 		Body:          download.Content,
 		ContentType:   download.Mime,
 		ContentLength: download.SizeBytes,
-		Headers: DownloadAttachment200ResponseHeaders{
+		Headers: DownloadResponseHeaders{
 			ContentDisposition:    mime.FormatMediaType("attachment", map[string]string{"filename": download.Name}),
 			ContentSecurityPolicy: "default-src 'none'; sandbox",
 		},
-	}, err
+	}
 }
 
 // findFilePart reads the form up to the start of its file, so that the content can be streamed.
