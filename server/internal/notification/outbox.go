@@ -73,6 +73,9 @@ func (s *Service) queuePushes(ctx context.Context, notificationID, workspaceID, 
 			continue
 		}
 		pushID, err := s.queries.CreatePendingPush(ctx, store.CreatePendingPushParams{NotificationID: notificationID, SessionID: target.SessionID, Now: s.Clock.Now()})
+		if database.IsNoRows(err) {
+			continue
+		}
 		if err != nil {
 			return fmt.Errorf("queue push for session %s: %w", target.SessionID, err)
 		}

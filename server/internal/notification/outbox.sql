@@ -1,5 +1,8 @@
 -- name: CreatePendingPush :one
-INSERT INTO pending_pushes (notification_id, session_id, next_attempt_at) VALUES (@notification_id, @session_id, @now)
+-- Inserts nothing if the session is being revoked.
+INSERT INTO pending_pushes (notification_id, session_id, next_attempt_at)
+SELECT @notification_id, sessions.id, @now FROM sessions WHERE sessions.id = @session_id
+FOR KEY SHARE SKIP LOCKED
 RETURNING id;
 
 -- name: ClaimPendingPush :one

@@ -1,6 +1,7 @@
 package notification_test
 
 import (
+	"context"
 	"net/http"
 	"sync"
 	"testing"
@@ -12,6 +13,7 @@ import (
 	"github.com/covedesk/covedesk/server/internal/fakegateway"
 	"github.com/covedesk/covedesk/server/internal/notification"
 	"github.com/covedesk/covedesk/server/internal/services"
+	"github.com/covedesk/covedesk/server/internal/testserver"
 )
 
 func TestFailedPushIsRetriedAfter15Seconds(t *testing.T) {
@@ -91,4 +93,21 @@ func TestRetryJobDeliversWhileRedisIsDown(t *testing.T) {
 	require.NoError(t, instance.Notifications.DeliverDuePushes(t.Context()))
 
 	assert.Len(t, f.Gateway.ListPushes(), 1)
+}
+
+func TestEventIsRecordedWhileASessionOfTheRecipientIsRevoked(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	secondPhone := f.SignIn(f.agent.User, f.workspace.ID)
+
+	f.InterleaveTransaction(testserver.Interleaving{
+		Lock: func(ctx context.Context) error {
+			return f.Auth.RevokeSession(ctx, f.agent.User.ID, f.agent.Actor.SessionID)
+		},
+		Concurrent: func(ctx context.Context) error {
+			return f.Notifications.RecordEvent(ctx, f.buildEvent(notification.KindAssigned))
+		},
+	})
+
+	assert.Len(t, secondPhone.ListNotifications(), 1)
 }
