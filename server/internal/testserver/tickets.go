@@ -2,6 +2,7 @@ package testserver
 
 import (
 	"cmp"
+	"context"
 	"crypto/rand"
 	"strings"
 
@@ -46,6 +47,12 @@ func (w Workspace) ReceiveReply(target api.Ticket, body string) api.Ticket {
 	updated, err := w.server.Tickets.ReceiveReply(w.server.t.Context(), w.ID, target.ID, ticket.CustomerMessage{CustomerID: target.RequesterID, Body: body})
 	require.NoError(w.server.t, err)
 	return updated
+}
+
+// LockTickets locks every ticket in the transaction of ctx, as the first statement of a reply does.
+func (s *Server) LockTickets(ctx context.Context) error {
+	_, err := s.DB.Exec(ctx, "SELECT FROM tickets FOR NO KEY UPDATE")
+	return err
 }
 
 // GetTicket returns a ticket.

@@ -1,15 +1,18 @@
 package ticket_test
 
 import (
+	"context"
 	"net/http"
 	"testing"
 	"time"
 
+	"github.com/oapi-codegen/nullable"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"github.com/covedesk/covedesk/server/api"
 	"github.com/covedesk/covedesk/server/internal/testserver"
+	"github.com/covedesk/covedesk/server/internal/ticket"
 )
 
 func (h helpdesk) getStatusAfter(t *testing.T, elapsed time.Duration) api.TicketStatus {
@@ -102,4 +105,24 @@ func TestRemovedMembersTicketsBecomeUnassigned(t *testing.T) {
 	require.NoError(t, h.Tickets.UnassignMemberTickets(t.Context(), h.workspace.ID, h.colleague.User.ID))
 
 	assert.Equal(t, []string{"Charged twice"}, listSubjects(h.agent.ListTickets("filter=unassigned")))
+}
+
+func TestFollowUpIsCreatedWhileItsGroupIsDeleted(t *testing.T) {
+	t.Parallel()
+	h := startHelpdesk(t)
+	group := h.workspace.AddGroup("Billing")
+	h.admin.UpdateTicket(h.ticket.ID, api.TicketChanges{GroupID: nullable.NewNullableWithValue(group.ID)})
+	h.closeTicket(t, h.ticket.ID)
+
+	var followUp api.Ticket
+	h.InterleaveTransaction(testserver.Interleaving{
+		Lock:       h.LockTickets,
+		Concurrent: func(ctx context.Context) error { return h.Workspaces.DeleteGroup(ctx, h.workspace.ID, group.ID) },
+		Resume: func(ctx context.Context) (err error) {
+			followUp, err = h.Tickets.ReceiveReply(ctx, h.workspace.ID, h.ticket.ID, ticket.CustomerMessage{CustomerID: h.ticket.RequesterID, Body: "It happened again."})
+			return err
+		},
+	})
+
+	assert.True(t, h.agent.GetTicket(followUp.ID).GroupID.IsNull())
 }

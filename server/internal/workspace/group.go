@@ -50,11 +50,18 @@ func (s *Service) CreateGroup(ctx context.Context, workspaceID uuid.UUID, name s
 
 // DeleteGroup removes a group. Its tickets and macros remain, without the group.
 func (s *Service) DeleteGroup(ctx context.Context, workspaceID, groupID uuid.UUID) error {
-	if err := s.queries.DeleteGroup(ctx, store.DeleteGroupParams{WorkspaceID: workspaceID, ID: groupID}); err != nil {
-		return fmt.Errorf("delete group %s: %w", groupID, err)
-	}
-	s.publishChange(ctx, workspaceID)
-	return nil
+	return s.DB.RunInTransaction(ctx, func(ctx context.Context) error {
+		// A received email locks its mailbox, its ticket and then the group. The foreign keys would clear
+		// these rows in the opposite order, which can deadlock.
+		if err := s.queries.ClearMailboxGroup(ctx, store.ClearMailboxGroupParams{WorkspaceID: workspaceID, GroupID: groupID}); err != nil {
+			return fmt.Errorf("clear group %s from mailboxes: %w", groupID, err)
+		}
+		if err := s.queries.ClearTicketGroup(ctx, store.ClearTicketGroupParams{WorkspaceID: workspaceID, GroupID: groupID}); err != nil {
+			return fmt.Errorf("clear group %s from tickets: %w", groupID, err)
+		}
+		s.publishChange(ctx, workspaceID)
+		return s.queries.DeleteGroup(ctx, store.DeleteGroupParams{WorkspaceID: workspaceID, ID: groupID})
+	})
 }
 
 func convertGroup(row store.Group) api.Group {

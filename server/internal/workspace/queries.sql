@@ -46,6 +46,12 @@ SELECT * FROM groups WHERE workspace_id = @workspace_id AND lower(name) = lower(
 -- name: CreateGroup :one
 INSERT INTO groups (workspace_id, name) VALUES (@workspace_id, @name) RETURNING *;
 
+-- name: ClearMailboxGroup :exec
+UPDATE mailboxes SET default_group_id = NULL WHERE workspace_id = @workspace_id AND default_group_id = sqlc.arg(group_id)::uuid;
+
+-- name: ClearTicketGroup :exec
+UPDATE tickets SET group_id = NULL, version = version + 1 WHERE workspace_id = @workspace_id AND group_id = sqlc.arg(group_id)::uuid;
+
 -- name: DeleteGroup :exec
 WITH updated_macros AS (
   UPDATE macros SET actions = actions - 'groupId'
