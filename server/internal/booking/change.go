@@ -7,6 +7,7 @@ import (
 
 	"github.com/covedesk/covedesk/server/api"
 	"github.com/covedesk/covedesk/server/internal/apperror"
+	"github.com/covedesk/covedesk/server/internal/booking/store"
 	"github.com/covedesk/covedesk/server/internal/database"
 	"github.com/covedesk/covedesk/server/internal/event"
 	"github.com/covedesk/covedesk/server/internal/identity"
@@ -18,7 +19,7 @@ var errSlotUnavailable = apperror.New(apperror.KindConflict, "slot_unavailable",
 // transactions that wait for each other in the exclusion constraint can deadlock.
 func (s *Service) changeCalendar(ctx context.Context, actor identity.Actor, change func(ctx context.Context) (api.Booking, error)) (api.Booking, error) {
 	booking, err := database.CallInTransaction(ctx, s.DB, func(ctx context.Context) (api.Booking, error) {
-		if err := s.queries.LockAgentCalendar(ctx, actor.UserID); err != nil {
+		if err := s.lockCalendar(ctx, actor); err != nil {
 			return api.Booking{}, err
 		}
 		return change(ctx)
@@ -27,6 +28,18 @@ func (s *Service) changeCalendar(ctx context.Context, actor identity.Actor, chan
 		return api.Booking{}, errSlotUnavailable
 	}
 	return booking, err
+}
+
+// lockCalendar checks the membership under the lock, so that no booking escapes CancelMemberBookings.
+func (s *Service) lockCalendar(ctx context.Context, agent identity.Actor) error {
+	if err := s.queries.LockAgentCalendar(ctx, agent.UserID); err != nil {
+		return err
+	}
+	isMember, err := s.queries.HasMembership(ctx, store.HasMembershipParams{WorkspaceID: agent.WorkspaceID, UserID: agent.UserID})
+	if err == nil && !isMember {
+		return apperror.NewNotFound("member", agent.UserID)
+	}
+	return err
 }
 
 // publishChange emails the customer, updates the agent's devices and returns the booking.

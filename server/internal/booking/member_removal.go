@@ -21,7 +21,7 @@ func (s *Service) CancelMemberBookings(ctx context.Context, workspaceID, userID 
 	// The agent sees the reason if they are invited again.
 	reason := localization.Translate(user.Locale, "bookings.cancelled.heading", nil)
 	return s.DB.RunInTransaction(ctx, func(ctx context.Context) error {
-		if err := s.queries.LockAgentCalendar(ctx, userID); err != nil {
+		if err := s.lockCalendar(ctx, agent); err != nil {
 			return err
 		}
 		bookingIDs, err := s.queries.ListFutureBookingIDs(ctx, store.ListFutureBookingIDsParams{WorkspaceID: workspaceID, AgentID: userID, Now: s.Clock.Now()})

@@ -1,6 +1,9 @@
 -- name: LockAgentCalendar :exec
 SELECT pg_advisory_xact_lock(hashtextextended('bookings:' || sqlc.arg(agent_id)::uuid, 0));
 
+-- name: HasMembership :one
+SELECT EXISTS (SELECT FROM memberships WHERE workspace_id = @workspace_id AND user_id = @user_id);
+
 -- name: ListBookings :many
 SELECT * FROM booking_details
 WHERE workspace_id = @workspace_id AND agent_id = @agent_id AND starts_at >= @range_start AND starts_at < @range_end

@@ -3,6 +3,7 @@ package membership_test
 import (
 	"context"
 	"testing"
+	"time"
 
 	"github.com/oapi-codegen/nullable"
 	"github.com/stretchr/testify/assert"
@@ -45,11 +46,6 @@ func (f fixture) lockMembership(ctx context.Context) error {
 	return f.Workspaces.LockMembership(ctx, f.workspace.ID, f.agent.User.ID)
 }
 
-func (f fixture) lockTickets(ctx context.Context) error {
-	_, err := f.DB.Exec(ctx, "SELECT FROM tickets FOR NO KEY UPDATE")
-	return err
-}
-
 func (f fixture) receiveCustomerReply(ctx context.Context) error {
 	message := ticket.CustomerMessage{CustomerID: f.solvedTicket.RequesterID, Body: "It happened again."}
 	_, err := f.Tickets.ReceiveReply(ctx, f.workspace.ID, f.solvedTicket.ID, message)
@@ -79,7 +75,7 @@ func TestTicketThatIsReopenedDuringRemovalBecomesUnassigned(t *testing.T) {
 			f := startFixture(t)
 
 			f.InterleaveTransaction(testserver.Interleaving{
-				Lock:       f.lockTickets,
+				Lock:       f.LockTickets,
 				Concurrent: f.removeAgent,
 				Resume:     func(ctx context.Context) error { return reopenTicket(ctx, f) },
 			})
@@ -131,4 +127,21 @@ func TestPushRegistrationDuringRemovalIsRefused(t *testing.T) {
 	})
 
 	assert.Equal(t, apperror.NewNotFound("member", f.agent.User.ID), registrationError)
+}
+
+func TestBookingDuringRemovalIsRefused(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	input := testserver.NewBookingInput(f.agent.CreateCustomer("Maya Okafor"), testserver.StartTime.Add(time.Hour))
+
+	var bookingError error
+	f.InterleaveTransaction(testserver.Interleaving{
+		Lock: f.removeAgent,
+		Concurrent: func(ctx context.Context) error {
+			_, bookingError = f.Bookings.CreateBooking(ctx, f.agent.Actor, input)
+			return nil
+		},
+	})
+
+	assert.Equal(t, apperror.NewNotFound("member", f.agent.User.ID), bookingError)
 }
