@@ -2,7 +2,6 @@ package testserver
 
 import (
 	"encoding/json"
-	"net/http"
 	"sync"
 	"testing"
 
@@ -31,13 +30,6 @@ func (c *Client) Connect() *Socket {
 func (c *Client) TryConnect() (*Socket, error) {
 	return recordSocket(c.t, func(listener apiclient.EventListener) (*apiclient.Socket, error) {
 		return c.ConnectSocket(c.t.Context(), listener)
-	})
-}
-
-// TryConnectNamespace opens a socket on any namespace until the test ends.
-func (s *Server) TryConnectNamespace(namespace string, auth map[string]any, header http.Header) (*Socket, error) {
-	return recordSocket(s.t, func(listener apiclient.EventListener) (*apiclient.Socket, error) {
-		return apiclient.ConnectSocket(s.t.Context(), s.URL, namespace, auth, header, listener)
 	})
 }
 
