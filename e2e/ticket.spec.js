@@ -144,15 +144,20 @@ test('a mention chosen in the picker is stored with the note', async ({
 
 test('the thread loads the thumbnail of an image, and the viewer loads the file', async ({
   page,
+  listMessages,
 }) => {
   await attachFiles(page, 'Library', IMAGE_FILE);
   await page.getByRole('button', { name: 'Send reply' }).click();
   const tile = page.getByRole('button', { name: 'Open logo.png' });
-
-  await expect(tile.locator('img')).toHaveAttribute('src', /\/thumbnail\?/);
   await expect(tile.locator('img')).not.toHaveJSProperty('naturalWidth', 0);
+  const [{ id }] = (await listMessages())[0].attachments;
+
+  await expect(tile.locator('img')).toHaveAttribute('src', new RegExp(`${id}/thumbnail`));
   await tile.click();
-  await expect(page.getByRole('img', { name: 'logo.png' })).toHaveAttribute('src', /\/content\?/);
+  await expect(page.getByRole('img', { name: 'logo.png' })).toHaveAttribute(
+    'src',
+    new RegExp(`${id}/content`),
+  );
 });
 
 test('a sent image opens in the viewer and zooms on a double tap', async ({
