@@ -43,7 +43,7 @@ export default [
       }));
       await setQuietHours(api, 23);
       await stubResponse(page, LIST_PATH, { items, nextCursor: null });
-      await stubResponse(page, '/me/notification-summary', { unreadCounts: { [workspaceId]: 3 } });
+      await stubResponse(page, '/me/notification-summary', { unreadCounts: { [workspaceId]: 4 } });
     },
     show: openList,
   },
