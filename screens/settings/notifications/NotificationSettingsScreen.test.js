@@ -118,8 +118,8 @@ describe('pause', () => {
 describe('"Send a test"', () => {
   test.each([
     ['sent_over_socket', 'Test sent to this phone.'],
-    ['quiet_hours', 'Quiet hours silenced the test. Alerts resume at 7:00 AM tomorrow.'],
-    ['paused', 'Your pause silenced the test. Alerts resume at 7:00 AM tomorrow.'],
+    ['quiet_hours', 'Quiet hours silenced the test. Notifications resume at 7:00 AM tomorrow.'],
+    ['paused', 'Your pause silenced the test. Notifications resume at 7:00 AM tomorrow.'],
     ['gateway_failed', /^The push gateway couldn’t send the test/],
   ])('explains the outcome %s', async (outcome, expectedText) => {
     fakeApi.on('POST /push/test', { outcome, quietUntil: '2027-01-13T07:00:00Z' });
