@@ -20,7 +20,11 @@ const CONTENT_COLORS = {
   danger: 'danger',
   link: 'link',
   header: 'onHeader',
+  disabled: 'secondaryText',
 };
+
+// Disabled, these variants turn neutral instead of fading, so that the label stays readable.
+const SOLID_VARIANTS = ['primary', 'accent'];
 
 export default function Button({
   label,
@@ -31,19 +35,23 @@ export default function Button({
   leading,
   trailingIcon,
   isLoading = false,
+  isDisabled = false,
   style,
   ...touchableProps
 }) {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const handlePress = useGuardedPress(onPress, isLoading);
-  const color = CONTENT_COLORS[variant];
+  const appearance = isDisabled && SOLID_VARIANTS.includes(variant) ? 'disabled' : variant;
+  const color = CONTENT_COLORS[appearance];
 
   return (
     <Touchable
       aria-busy={isLoading}
+      isDisabled={isDisabled}
+      hasDisabledOpacity={appearance !== 'disabled'}
       onPress={handlePress}
-      style={[styles.button, styles[size], styles[variant], style]}
+      style={[styles.button, styles[size], styles[appearance], style]}
       {...touchableProps}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
@@ -81,6 +89,7 @@ const createStyles = ({ colors, tones }) =>
     primary: { backgroundColor: colors.primary },
     accent: { backgroundColor: colors.accent },
     secondary: { backgroundColor: colors.controlFill },
+    disabled: { backgroundColor: colors.controlFill },
     danger: { backgroundColor: tones.red.background },
     link: { paddingHorizontal: 0 },
     header: {

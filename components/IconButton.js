@@ -12,6 +12,7 @@ const ICON_COLORS = {
   muted: 'text',
   header: 'onHeader',
   accent: 'onAccent',
+  disabled: 'secondaryText',
 };
 
 export default function IconButton({
@@ -22,20 +23,24 @@ export default function IconButton({
   variant = 'plain',
   badgeCount,
   isLoading = false,
+  isDisabled = false,
   style,
   ...touchableProps
 }) {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const handlePress = useGuardedPress(onPress, isLoading);
-  const color = ICON_COLORS[variant];
+  const appearance = isDisabled && variant === 'accent' ? 'disabled' : variant;
+  const color = ICON_COLORS[appearance];
 
   return (
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
+      isDisabled={isDisabled}
+      hasDisabledOpacity={appearance !== 'disabled'}
       onPress={handlePress}
-      style={[styles.button, styles[variant], style]}
+      style={[styles.button, styles[appearance], style]}
       {...touchableProps}
     >
       {isLoading ? (
@@ -60,5 +65,6 @@ const createStyles = ({ colors }) =>
     muted: { backgroundColor: colors.controlFill },
     header: { backgroundColor: colors.headerControl },
     accent: { backgroundColor: colors.accent },
+    disabled: { backgroundColor: colors.controlFill },
     badge: { position: 'absolute', top: -2, end: -2 },
   });

@@ -4,6 +4,7 @@ import { Pressable, StyleSheet } from 'react-native';
 export default function Touchable({
   role = 'button',
   isDisabled = false,
+  hasDisabledOpacity = true,
   style,
   ...pressableProps
 }) {
@@ -11,7 +12,11 @@ export default function Touchable({
     <Pressable
       role={role}
       disabled={isDisabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        isDisabled && hasDisabledOpacity && styles.disabled,
+      ]}
       {...pressableProps}
     />
   );
