@@ -18,7 +18,7 @@ const VARIANT_COLORS = {
   surface: {
     track: 'controlFill',
     text: 'secondaryText',
-    selection: 'surface',
+    selection: 'selectedSegment',
     selectedText: 'primary',
   },
 };

@@ -57,7 +57,7 @@ const createStyles = ({ colors, shadows }) =>
       marginHorizontal: SPACING.screen,
       paddingHorizontal: SPACING.md,
       borderWidth: 1,
-      borderColor: colors.border,
+      borderColor: colors.raisedBorder,
       borderRadius: RADIUS.card,
       backgroundColor: colors.surface,
       boxShadow: shadows.raised,

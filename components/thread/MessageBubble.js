@@ -31,8 +31,8 @@ export default function MessageBubble({
         {Boolean(body) && (
           <MessageText
             body={body}
-            color={isOutgoing ? 'onPrimary' : 'text'}
-            linkColor={isOutgoing ? 'onPrimary' : 'link'}
+            color={isOutgoing ? 'onOutgoingBubble' : 'text'}
+            linkColor={isOutgoing ? 'onOutgoingBubble' : 'link'}
           />
         )}
         {children}
@@ -63,7 +63,7 @@ const createStyles = ({ colors, shadows }) =>
       backgroundColor: colors.surface,
       boxShadow: shadows.card,
     },
-    outgoingBubble: { borderBottomEndRadius: TAIL_RADIUS, backgroundColor: colors.primary },
+    outgoingBubble: { borderBottomEndRadius: TAIL_RADIUS, backgroundColor: colors.outgoingBubble },
     details: {
       flexDirection: 'row',
       flexWrap: 'wrap',

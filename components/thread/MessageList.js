@@ -125,6 +125,8 @@ const createStyles = ({ colors, shadows }) =>
       position: 'absolute',
       end: SPACING.screen,
       bottom: SPACING.md,
+      borderWidth: 1,
+      borderColor: colors.raisedBorder,
       backgroundColor: colors.surface,
       boxShadow: shadows.raised,
     },

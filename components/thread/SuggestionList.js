@@ -63,6 +63,8 @@ const createStyles = ({ colors, shadows }) =>
       maxHeight: SUGGESTION_ROW_HEIGHT * 3.6,
       marginHorizontal: SPACING.cardGap,
       marginBottom: SPACING.cardGap,
+      borderWidth: 1,
+      borderColor: colors.raisedBorder,
       borderRadius: RADIUS.card,
       backgroundColor: colors.surface,
       boxShadow: shadows.raised,
