@@ -8,6 +8,9 @@ import Button from './Button';
 import IconTile from './IconTile';
 import Text from './Text';
 
+// Under the title bar, so that Back stays reachable and Undo does not cover a header button.
+const TOP_OFFSET = 68;
+
 const TOAST_CONFIG = {
   success: (toast) => <ToastCard toast={toast} icon="checkmark-circle" tone="green" />,
   error: (toast) => <ToastCard toast={toast} icon="alert-circle" tone="red" />,
@@ -17,7 +20,7 @@ const TOAST_CONFIG = {
 export default function ToastHost() {
   const insets = useSafeAreaInsets();
 
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.sm} />;
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + TOP_OFFSET} />;
 }
 
 function ToastCard({ toast, icon, tone }) {
