@@ -6,13 +6,14 @@ import NoResultsState from '../../components/NoResultsState';
 export default function InboxEmptyState({ filter, searchQuery, onFilterChange, onClearSearch }) {
   const { t } = useTranslation('inbox');
 
+  if (searchQuery !== '' && filter === 'all') {
+    return <NoResultsState searchQuery={searchQuery} onClear={onClearSearch} />;
+  }
   if (searchQuery !== '') {
-    const searchAllAction = { label: t('empty.searchAll'), onPress: () => onFilterChange('all') };
     return (
       <NoResultsState
-        searchQuery={searchQuery}
-        onClear={onClearSearch}
-        action={filter === 'all' ? undefined : searchAllAction}
+        message={t('empty.noMatchInFilter', { searchQuery, filter: t(`filter.${filter}`) })}
+        action={{ label: t('empty.searchAll'), onPress: () => onFilterChange('all') }}
       />
     );
   }

@@ -115,6 +115,15 @@ test('offers to search all tickets when a segment has no match', async () => {
   expect(await screen.findByText('First page')).toBeOnTheScreen();
 });
 
+test('names the segment in which a search has no match', async () => {
+  fakeApi.on('GET /tickets', createPage([]));
+  renderScreen(InboxScreen);
+
+  fireEvent.changeText(screen.getByRole('searchbox'), 'refund');
+
+  expect(await screen.findByText('Nothing in “Mine” matches “refund”.')).toBeOnTheScreen();
+});
+
 test('shows skeletons, then the empty state', async () => {
   fakeApi.on('GET /tickets', createPage([]));
 
