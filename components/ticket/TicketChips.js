@@ -8,7 +8,7 @@ import StatusChip from './StatusChip';
 
 const MAX_VISIBLE_TAG_COUNT = 2;
 
-export default function TicketChips({ ticket }) {
+export default function TicketChips({ ticket, assigneeLabel }) {
   const { formatNumber } = useFormatters();
   const hiddenTagCount = ticket.tags.length - MAX_VISIBLE_TAG_COUNT;
 
@@ -18,6 +18,7 @@ export default function TicketChips({ ticket }) {
       <PriorityChip priority={ticket.priority} />
       <ChannelChip channel={ticket.channel} />
       {Boolean(ticket.groupName) && <Chip icon="people-outline" label={ticket.groupName} />}
+      {Boolean(assigneeLabel) && <Chip icon="person-outline" label={assigneeLabel} />}
       {ticket.tags.slice(0, MAX_VISIBLE_TAG_COUNT).map((tag) => (
         <Chip key={tag} isOutlined label={tag} />
       ))}

@@ -14,9 +14,10 @@ import Dot from '../Dot';
 import Icon from '../Icon';
 import Text from '../Text';
 import TicketChips from './TicketChips';
+import { useAssigneeLabel } from './useAssigneeLabel';
 
 /** A card that opens `ticket`. */
-export default function TicketRow({ ticket, hasDraft, ...cardProps }) {
+export default function TicketRow({ ticket, hasDraft, hasAssigneeChip = false, ...cardProps }) {
   const { t } = useTranslation('inbox');
   const navigation = useNavigation();
   const { formatRelativeTime, formatShortRelativeTime } = useFormatters();
@@ -24,6 +25,7 @@ export default function TicketRow({ ticket, hasDraft, ...cardProps }) {
   const lineCount = useIsNarrowWindow() ? 2 : 1;
   const now = useNow();
   const slaText = useSlaText(ticket, now);
+  const assigneeLabel = useAssigneeLabel(ticket);
   const details = [ticket.requester.name, `#${ticket.number}`];
   const accessibilityLabelParts = [
     ticket.subject,
@@ -35,6 +37,8 @@ export default function TicketRow({ ticket, hasDraft, ...cardProps }) {
     t(`priority.${ticket.priority}`),
     t(`channel.${ticket.channel}`),
     ticket.groupName,
+    hasAssigneeChip &&
+      t('common:labelledValue', { label: t('fields.assignee'), value: assigneeLabel }),
     ...ticket.tags,
     t('row.updated', {
       time: formatRelativeTime(Math.min(Date.parse(ticket.updatedAt), now), now),
@@ -92,7 +96,7 @@ export default function TicketRow({ ticket, hasDraft, ...cardProps }) {
           </View>
         </View>
       </View>
-      <TicketChips ticket={ticket} />
+      <TicketChips ticket={ticket} assigneeLabel={hasAssigneeChip ? assigneeLabel : undefined} />
     </Card>
   );
 }

@@ -22,6 +22,7 @@ async function openPrefilledForm({ page, api }) {
 export default [
   { name: 'mine' },
   { name: 'unassigned', show: (context) => selectFilter(context, 'unassigned') },
+  { name: 'all', show: (context) => selectFilter(context, 'all') },
   { name: 'loading', isLoading: true, prepare: ({ page }) => holdRequests(page, '/tickets') },
   { name: 'empty', isIsolated: true, show: (context) => selectFilter(context, 'unassigned') },
   { name: 'error', prepare: ({ page }) => failRequests(page, '/tickets') },

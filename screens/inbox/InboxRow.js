@@ -6,7 +6,7 @@ import TicketRow from '../../components/ticket/TicketRow';
 import { useHasDraft } from '../../hooks/useHasDraft';
 import { useTicketActions } from './useTicketActions';
 
-function InboxRow({ ticket }) {
+function InboxRow({ ticket, hasAssigneeChip }) {
   const actions = useTicketActions(ticket);
   const hasDraft = useHasDraft(ticket.id);
 
@@ -21,6 +21,7 @@ function InboxRow({ ticket }) {
           disabled={isOpen}
           ticket={ticket}
           hasDraft={hasDraft}
+          hasAssigneeChip={hasAssigneeChip}
           accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
           onAccessibilityAction={runAccessibilityAction}
         />

@@ -67,7 +67,7 @@ export default function InboxScreen({ navigation }) {
         query={query}
         onRefresh={reloadFromTop}
         header={shouldInviteToPush ? <PushInvitation /> : null}
-        renderItem={renderRow}
+        renderItem={filter === 'all' ? renderRowWithAssignee : renderRow}
         skeleton={<SkeletonCard hasChips />}
         emptyState={
           <InboxEmptyState
@@ -92,4 +92,8 @@ export default function InboxScreen({ navigation }) {
 
 function renderRow({ item }) {
   return <InboxRow ticket={item} />;
+}
+
+function renderRowWithAssignee({ item }) {
+  return <InboxRow ticket={item} hasAssigneeChip />;
 }

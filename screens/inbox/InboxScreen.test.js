@@ -49,6 +49,18 @@ test('requests the selected segment', async () => {
   expect(getRequestedValues('filter')).toEqual(['mine', 'unassigned']);
 });
 
+test('shows the assignee of a row only under All', async () => {
+  const ticket = createTicket({ assigneeId: 'other-user', assigneeName: 'Hana Sato' });
+  fakeApi.on('GET /tickets', createPage([ticket]));
+  renderScreen(InboxScreen);
+  await screen.findByText(ticket.subject);
+  expect(screen.queryByText('Hana Sato')).not.toBeOnTheScreen();
+
+  fireEvent.press(screen.getByRole('tab', { name: /All/ }));
+
+  expect(await screen.findByText('Hana Sato')).toBeOnTheScreen();
+});
+
 test('opens a ticket from its row', async () => {
   await renderPagedInbox();
 

@@ -6,18 +6,16 @@ import Chip from '../../components/Chip';
 import PriorityChip from '../../components/ticket/PriorityChip';
 import SlaLabel from '../../components/ticket/SlaLabel';
 import StatusChip from '../../components/ticket/StatusChip';
+import { useAssigneeLabel } from '../../components/ticket/useAssigneeLabel';
 import Touchable from '../../components/Touchable';
 import { SPACING } from '../../constants/tokens';
-import { useCurrentUserId } from '../../hooks/useCurrentUser';
 import { useTicketActions } from '../inbox/useTicketActions';
 
 export default function HeaderChips({ ticket, onPress }) {
   const { t } = useTranslation('ticket');
-  const userId = useCurrentUserId();
   const takeAction = useTicketActions(ticket).find(({ name }) => name === 'take');
   const canTake = Boolean(takeAction) && !ticket.assigneeId;
-  const assigneeLabel =
-    ticket.assigneeId === userId ? t('you') : (ticket.assigneeName ?? t('inbox:fields.noAssignee'));
+  const assigneeLabel = useAssigneeLabel(ticket);
 
   return (
     <View style={styles.row}>
