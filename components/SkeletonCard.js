@@ -1,14 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../constants/tokens';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import Card from './Card';
 import Skeleton from './Skeleton';
 
+/** With `hasChips`, it has the shape of a TicketRow. */
 export default function SkeletonCard({ hasChips = false }) {
+  const hasAvatar = !useIsNarrowWindow() || !hasChips;
+
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
-        <Skeleton width={40} height={40} radius={RADIUS.round} />
+        {hasAvatar && <Skeleton width={40} height={40} radius={RADIUS.round} />}
         <View style={styles.lines}>
           <Skeleton width="76%" height={13} />
           <Skeleton width="46%" />

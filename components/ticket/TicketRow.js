@@ -22,7 +22,8 @@ export default function TicketRow({ ticket, hasDraft, hasAssigneeChip = false, .
   const navigation = useNavigation();
   const { formatRelativeTime, formatShortRelativeTime } = useFormatters();
   const joinDetails = useJoinDetails();
-  const lineCount = useIsNarrowWindow() ? 2 : 1;
+  const isNarrowWindow = useIsNarrowWindow();
+  const lineCount = isNarrowWindow ? 2 : 1;
   const now = useNow();
   const slaText = useSlaText(ticket, now);
   const assigneeLabel = useAssigneeLabel(ticket);
@@ -54,7 +55,7 @@ export default function TicketRow({ ticket, hasDraft, hasAssigneeChip = false, .
       {...cardProps}
     >
       <View style={styles.summary}>
-        <Avatar name={ticket.requester.name} />
+        {!isNarrowWindow && <Avatar name={ticket.requester.name} />}
         <View style={styles.fill}>
           <View style={styles.line}>
             <Text
