@@ -38,18 +38,18 @@ export default function BottomSheet({
 
   const header = (
     <View style={styles.header}>
-      <View style={styles.titles}>
-        <Text role="heading" aria-level={2} variant="heading">
+      <View style={styles.titleRow}>
+        <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
           {title}
         </Text>
-        {Boolean(subtitle) && (
-          <Text variant="secondary" color="secondaryText">
-            {subtitle}
-          </Text>
+        {hasCloseButton && (
+          <Button variant="link" label={closeLabel ?? t('actions.close')} onPress={onClose} />
         )}
       </View>
-      {hasCloseButton && (
-        <Button variant="link" label={closeLabel ?? t('actions.close')} onPress={onClose} />
+      {Boolean(subtitle) && (
+        <Text variant="secondary" color="secondaryText" style={styles.subtitle}>
+          {subtitle}
+        </Text>
       )}
     </View>
   );
@@ -57,7 +57,7 @@ export default function BottomSheet({
   return (
     <Portal>
       <SheetFrame label={title} header={header} isTall={isTall} onClose={onClose}>
-        {isScrollable ? <SheetBody>{children}</SheetBody> : children}
+        {isScrollable ? <SheetBody hasFooter={Boolean(footer)}>{children}</SheetBody> : children}
         {footer && <View style={styles.footer}>{footer}</View>}
       </SheetFrame>
     </Portal>
@@ -65,13 +65,14 @@ export default function BottomSheet({
 }
 
 const styles = StyleSheet.create({
-  header: {
+  header: { paddingVertical: 6, paddingHorizontal: SPACING.screen },
+  titleRow: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    paddingVertical: 6,
-    paddingHorizontal: SPACING.screen,
+    minHeight: MIN_TOUCH_SIZE,
   },
-  titles: { flex: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
-  footer: { gap: SPACING.sm, padding: SPACING.screen, paddingTop: SPACING.xs },
+  title: { flex: 1 },
+  subtitle: { marginBottom: SPACING.xs },
+  footer: { gap: SPACING.sm, padding: SPACING.screen, paddingTop: SPACING.md },
 });

@@ -7,7 +7,7 @@ import { SPACING } from '../constants/tokens';
 const INPUT_TOP_OFFSET = 36;
 
 /** A sheet shrinks above the keyboard, and iOS does not scroll its focused input back into view. */
-export default function SheetBody({ children }) {
+export default function SheetBody({ hasFooter, children }) {
   const scrollViewRef = useRef(null);
 
   useEffect(() => {
@@ -28,7 +28,7 @@ export default function SheetBody({ children }) {
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, hasFooter && styles.contentAboveFooter]}
     >
       {children}
     </ScrollView>
@@ -36,5 +36,6 @@ export default function SheetBody({ children }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.lg, padding: SPACING.screen, paddingTop: SPACING.xs },
+  content: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.screen, paddingTop: SPACING.xs },
+  contentAboveFooter: { paddingBottom: SPACING.xs },
 });
