@@ -30,5 +30,5 @@ export default function QueryView({
 }
 
 const styles = StyleSheet.create({
-  notice: { marginTop: SPACING.screen, marginHorizontal: SPACING.screen },
+  notice: { margin: SPACING.screen, marginBottom: SPACING.sm },
 });

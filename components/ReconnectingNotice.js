@@ -29,5 +29,5 @@ export default function ReconnectingNotice() {
 }
 
 const styles = StyleSheet.create({
-  notice: { marginTop: SPACING.screen, marginHorizontal: SPACING.screen },
+  notice: { margin: SPACING.screen, marginBottom: SPACING.sm },
 });

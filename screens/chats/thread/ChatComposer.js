@@ -79,5 +79,5 @@ export default function ChatComposer({ chatId, onSend }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xs },
   macroButton: { marginStart: -SPACING.cardGap },
-  input: { flex: 1 },
+  input: { flex: 1, marginEnd: SPACING.sm },
 });
