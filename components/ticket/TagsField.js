@@ -76,7 +76,7 @@ export default function TagsField({ value, onChange, suggestions = [], isDisable
         ))}
         <TextInput
           aria-label={t('fields.tags')}
-          placeholder={t('fields.addTag')}
+          placeholder={isDisabled ? undefined : t('fields.addTag')}
           value={input.text}
           editable={!isDisabled}
           autoCapitalize="none"
