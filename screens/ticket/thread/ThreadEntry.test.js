@@ -130,8 +130,8 @@ test.each([
   [{ field: 'assignee' }, 'Priya Nair removed the assignee'],
   [{ field: 'group', value: 'R&D' }, 'Priya Nair moved this to R&D'],
   [{ field: 'group' }, 'Priya Nair removed the group'],
-  [{ field: 'tags', addedTags: ['vip', 'refund'] }, 'Priya Nair tagged this vip · refund'],
-  [{ field: 'tags', removedTags: ['vip'] }, 'Priya Nair untagged vip'],
+  [{ field: 'tags', addedTags: ['vip', 'refund'] }, 'Priya Nair added “vip · refund” to the tags'],
+  [{ field: 'tags', removedTags: ['vip'] }, 'Priya Nair removed “vip” from the tags'],
 ])('describes the change %j', async (change, expectedText) => {
   await renderMessage({ ...COLLEAGUE, kind: 'change', changes: [change] });
 
