@@ -3,13 +3,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { RADIUS, SPACING } from '../constants/tokens';
-import { useStyles } from '../context/ThemeProvider';
+import { useStyles, useTheme } from '../context/ThemeProvider';
 import Button from './Button';
-import IconTile from './IconTile';
+import Icon from './Icon';
 import Text from './Text';
 
 // Under the title bar, so that Back stays reachable and Undo does not cover a header button.
-const TOP_OFFSET = 68;
+const TOP_OFFSET = 63;
 
 const TOAST_CONFIG = {
   success: (toast) => <ToastCard toast={toast} icon="checkmark-circle" tone="green" />,
@@ -24,6 +24,7 @@ export default function ToastHost() {
 }
 
 function ToastCard({ toast, icon, tone }) {
+  const { tones } = useTheme();
   const styles = useStyles(createStyles);
 
   // The library only moves a hidden toast off screen, where a screen reader would still find it.
@@ -39,8 +40,8 @@ function ToastCard({ toast, icon, tone }) {
   }
 
   return (
-    <View role="alert" style={styles.card}>
-      <IconTile icon={icon} tone={tone} />
+    <View role="alert" style={[styles.card, { backgroundColor: tones[tone].background }]}>
+      <Icon name={icon} size={22} tone={tone} />
       <Text weight="medium" style={styles.message}>
         {toast.text1}
       </Text>
@@ -58,11 +59,10 @@ const createStyles = ({ colors, shadows }) =>
       gap: SPACING.md,
       minHeight: 56,
       marginHorizontal: SPACING.screen,
-      paddingHorizontal: SPACING.md,
+      paddingHorizontal: SPACING.cardPadding,
       borderWidth: 1,
       borderColor: colors.raisedBorder,
       borderRadius: RADIUS.card,
-      backgroundColor: colors.surface,
       boxShadow: shadows.raised,
     },
     message: { flex: 1, paddingVertical: SPACING.sm },
