@@ -21,7 +21,7 @@ test.each([
 });
 
 test('formats an Arabic time with Arabic-Indic digits', () => {
-  expect(arabic.formatClockTime('22:00')).toBe('١٠:٠٠ م');
+  expect(arabic.formatClockTime('22:00')).toBe('١٠:٠٠\u00a0م');
 });
 
 test('moment gives ASCII digits for API values after Arabic formatting', () => {
