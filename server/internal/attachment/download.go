@@ -83,7 +83,7 @@ func (s *Service) openFile(ctx context.Context, row store.Attachment) (Download,
 }
 
 func (s *Service) openStoredContent(ctx context.Context, key string) (io.ReadCloser, error) {
-	reader, err := s.storage.NewReader(ctx, key, nil)
+	reader, err := s.storage.openContent(ctx, key)
 	if err != nil {
 		return nil, fmt.Errorf("open stored content %s: %w", key, err)
 	}

@@ -6,7 +6,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"gocloud.dev/gcerrors"
 
 	"github.com/covedesk/covedesk/server/internal/attachment/store"
 	"github.com/covedesk/covedesk/server/internal/database"
@@ -48,7 +47,7 @@ func (s *Service) getUnclaimedCutoff() time.Time {
 // deleteContent deletes the file and its thumbnail from storage.
 func (s *Service) deleteContent(ctx context.Context, id uuid.UUID) error {
 	for _, key := range []string{buildStorageKey(id), buildThumbnailKey(id)} {
-		if err := s.storage.Delete(ctx, key); err != nil && gcerrors.Code(err) != gcerrors.NotFound {
+		if err := s.storage.deleteContent(ctx, key); err != nil {
 			return fmt.Errorf("delete stored content %s: %w", key, err)
 		}
 	}

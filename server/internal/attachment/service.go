@@ -2,7 +2,6 @@
 package attachment
 
 import (
-	"context"
 	"fmt"
 
 	"golang.org/x/sync/semaphore"
@@ -30,13 +29,13 @@ const (
 type Service struct {
 	*platform.Dependencies
 	queries            *store.Queries
-	storage            *storage
+	storage            storage
 	thumbnailSemaphore *semaphore.Weighted
 }
 
 // NewService opens STORAGE_URL and returns a Service.
-func NewService(ctx context.Context, dependencies *platform.Dependencies) (*Service, error) {
-	opened, err := openStorage(ctx, dependencies.Config.StorageURL)
+func NewService(dependencies *platform.Dependencies) (*Service, error) {
+	opened, err := openStorage(dependencies.Config.StorageURL)
 	if err != nil {
 		return nil, fmt.Errorf("STORAGE_URL must name a writable file:// directory or an s3:// bucket: %w", err)
 	}

@@ -29,7 +29,7 @@ func TestMissingStorageDirectoryIsCreated(t *testing.T) {
 
 func TestUnknownStorageSchemeNamesSetting(t *testing.T) {
 	t.Parallel()
-	_, err := attachment.NewService(t.Context(), &platform.Dependencies{Config: config.Config{StorageURL: "disk:attachments"}})
+	_, err := attachment.NewService(&platform.Dependencies{Config: config.Config{StorageURL: "disk:attachments"}})
 
 	assert.ErrorContains(t, err, "STORAGE_URL")
 }

@@ -36,10 +36,12 @@ type Process struct {
 	command *exec.Cmd
 }
 
-// BuildBinary compiles cmd/covedesk into outputDirectory.
-func BuildBinary(ctx context.Context, outputDirectory string) (string, error) {
+// BuildBinary compiles cmd/covedesk into outputDirectory, with additional NAME=VALUE buildVariables.
+func BuildBinary(ctx context.Context, outputDirectory string, buildVariables ...string) (string, error) {
 	binaryPath := filepath.Join(outputDirectory, "covedesk")
-	output, err := exec.CommandContext(ctx, "go", "build", "-o", binaryPath, "github.com/covedesk/covedesk/server/cmd/covedesk").CombinedOutput()
+	command := exec.CommandContext(ctx, "go", "build", "-o", binaryPath, "github.com/covedesk/covedesk/server/cmd/covedesk")
+	command.Env = append(command.Environ(), buildVariables...)
+	output, err := command.CombinedOutput()
 	if err != nil {
 		return "", fmt.Errorf("build covedesk: %w: %s", err, output)
 	}

@@ -46,7 +46,7 @@ func Open(ctx context.Context, settings config.Config, clock clockwork.Clock, lo
 	if err != nil {
 		return nil, err
 	}
-	constructed, err := constructServices(ctx, dependencies)
+	constructed, err := constructServices(dependencies)
 	if err == nil {
 		err = dependencies.DB.Migrate(ctx)
 	}
@@ -57,10 +57,10 @@ func Open(ctx context.Context, settings config.Config, clock clockwork.Clock, lo
 	return constructed, nil
 }
 
-func constructServices(ctx context.Context, dependencies *platform.Dependencies) (*Services, error) {
+func constructServices(dependencies *platform.Dependencies) (*Services, error) {
 	s := &Services{Dependencies: dependencies}
 	var err error
-	if s.Attachments, err = attachment.NewService(ctx, dependencies); err != nil {
+	if s.Attachments, err = attachment.NewService(dependencies); err != nil {
 		return nil, err
 	}
 	if s.Emails, err = email.NewService(dependencies, s.Attachments); err != nil {

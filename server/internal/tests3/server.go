@@ -5,7 +5,6 @@ import (
 	"crypto/rand"
 	"fmt"
 	"net/http/httptest"
-	"os"
 
 	"github.com/johannesboyne/gofakes3"
 	"github.com/johannesboyne/gofakes3/backend/s3mem"
@@ -16,7 +15,7 @@ const bucketName = "attachments"
 // Server is a running S3 server with one bucket.
 type Server struct {
 	*httptest.Server
-	// Variables point a Covedesk server at the bucket, and keep the AWS SDK from the machine's own configuration.
+	// Variables point a Covedesk server at the bucket.
 	Variables map[string]string
 	backend   *s3mem.Backend
 }
@@ -29,13 +28,9 @@ func Start() (*Server, error) {
 	}
 	server := httptest.NewServer(gofakes3.New(backend).Server())
 	return &Server{Server: server, backend: backend, Variables: map[string]string{
-		"STORAGE_URL":                 fmt.Sprintf("s3://%s?prefix=covedesk/&endpoint=%s&region=us-east-1&use_path_style=true&request_checksum_calculation=when_required", bucketName, server.URL),
-		"AWS_ACCESS_KEY_ID":           rand.Text(),
-		"AWS_SECRET_ACCESS_KEY":       rand.Text(),
-		"AWS_CONFIG_FILE":             os.DevNull,
-		"AWS_SHARED_CREDENTIALS_FILE": os.DevNull,
-		"AWS_PROFILE":                 "",
-		"AWS_EC2_METADATA_DISABLED":   "true",
+		"STORAGE_URL":           fmt.Sprintf("s3://%s?prefix=covedesk/&endpoint=%s&region=us-east-1", bucketName, server.URL),
+		"AWS_ACCESS_KEY_ID":     rand.Text(),
+		"AWS_SECRET_ACCESS_KEY": rand.Text(),
 	}}, nil
 }
 

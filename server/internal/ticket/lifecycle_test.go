@@ -124,5 +124,5 @@ func TestFollowUpIsCreatedWhileItsGroupIsDeleted(t *testing.T) {
 		},
 	})
 
-	assert.True(t, h.agent.GetTicket(followUp.ID).GroupID.IsNull())
+	assert.Nil(t, h.agent.GetTicket(followUp.ID).GroupID)
 }
