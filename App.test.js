@@ -1,6 +1,7 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
+import { HANDSHAKE_TIMEOUT_MS } from './api/socket';
 import { createFakeServices } from './dev/fakes';
 import { requestScreen } from './store/screenRequestStore';
 import { useWorkspaceStore } from './store/workspaceStore';
@@ -10,6 +11,7 @@ import { createErrorResponse, fakeApi } from './test/fakeApi';
 import { fakeSocket } from './test/fakeSocket';
 import { getCurrentRoute } from './test/render';
 import { renderApp } from './test/renderApp';
+import { createPage, createTicket } from './test/ticketFixtures';
 
 const SECOND_MEMBERSHIP = { workspaceId: 'workspace-2', workspaceName: 'Harbor', role: 'admin' };
 const memberships = [MEMBERSHIP, SECOND_MEMBERSHIP];
@@ -46,6 +48,53 @@ describe('cold start', () => {
     await renderApp({ services });
 
     await waitForRoute('Settings');
+  });
+});
+
+describe('before the first socket connection', () => {
+  const serveTicket = (subject) =>
+    fakeApi.on('GET /tickets', createPage([createTicket({ subject })]));
+  const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+  beforeEach(async () => {
+    serveTicket('Old subject');
+    await renderApp({ isSocketConnected: false });
+  });
+
+  test('a change is not missed', async () => {
+    await advanceTime(100);
+    serveTicket('New subject');
+
+    await fakeSocket.connect();
+
+    expect(await screen.findByText('New subject')).toBeOnTheScreen();
+    expect(fakeApi.getRequests('GET /tickets')).toHaveLength(1);
+  });
+
+  test('a failed handshake does not block the inbox', async () => {
+    await fakeSocket.disconnect();
+
+    expect(fakeApi.getRequests('GET /tickets')).toHaveLength(1);
+  });
+
+  test('a change during a slow handshake is refetched', async () => {
+    await advanceTime(HANDSHAKE_TIMEOUT_MS);
+    await screen.findByText('Old subject');
+    serveTicket('New subject');
+
+    await fakeSocket.connect();
+
+    expect(await screen.findByText('New subject')).toBeOnTheScreen();
+  });
+
+  test('a request that is still unanswered after a slow handshake is repeated', async () => {
+    fakeApi.on('GET /tickets', () => new Promise(() => {}));
+    await advanceTime(HANDSHAKE_TIMEOUT_MS);
+    serveTicket('New subject');
+
+    await fakeSocket.connect();
+
+    expect(await screen.findByText('New subject')).toBeOnTheScreen();
   });
 });
 
@@ -95,10 +144,7 @@ describe('screen request', () => {
 });
 
 describe('after the socket closes', () => {
-  beforeEach(async () => {
-    await renderApp({ memberships });
-    await fakeSocket.connect();
-  });
+  beforeEach(() => renderApp({ memberships }));
 
   test('a revoked session returns to Sign in', async () => {
     fakeApi.on('GET /me/memberships', createErrorResponse(401, 'session_revoked'));

@@ -4,6 +4,7 @@ import { useSocketStore } from '../store/socketStore';
 import { ApiError } from './ApiError';
 import { REQUEST_TIMEOUT_MS } from './client';
 
+export const HANDSHAKE_TIMEOUT_MS = 3000;
 const MIN_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 15_000;
 
@@ -19,7 +20,7 @@ function dispatchEvent(eventName, payload) {
 
 /**
  * Besides the server's events there are "connect", for every connection, and "reconnect", for
- * one that follows a failure. Returns the function that removes the listener.
+ * one that follows a failure or a handshake timeout. Returns the function that removes the listener.
  */
 export function addSocketListener(eventName, listener) {
   const subscription = { eventName, listener };
@@ -40,9 +41,16 @@ export function openSocket({ serverUrl, token, workspaceId }) {
   });
   let reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
   let reconnectTimer;
+  // The handshake continues after its timeout. Only the requests stop waiting for it.
+  const handshakeTimer = setTimeout(markReconnecting, HANDSHAKE_TIMEOUT_MS);
+
+  function markReconnecting() {
+    useSocketStore.setState({ status: 'reconnecting' });
+  }
 
   function handleConnect() {
     const isReconnect = useSocketStore.getState().status === 'reconnecting';
+    clearTimeout(handshakeTimer);
     reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
     useSocketStore.setState({ status: 'connected' });
     dispatchEvent('connect');
@@ -52,7 +60,7 @@ export function openSocket({ serverUrl, token, workspaceId }) {
   }
 
   function handleConnectionLoss() {
-    useSocketStore.setState({ status: 'reconnecting' });
+    markReconnecting();
     // socket.io-client does not retry after the server closed or refused the connection.
     if (!socket.active) {
       clearTimeout(reconnectTimer);
@@ -66,14 +74,16 @@ export function openSocket({ serverUrl, token, workspaceId }) {
   socket.on('disconnect', handleConnectionLoss);
   socket.onAny(dispatchEvent);
   activeSocket = socket;
+  useSocketStore.setState({ status: 'connecting' });
 
   return function closeSocket() {
+    clearTimeout(handshakeTimer);
     clearTimeout(reconnectTimer);
     socket.off();
     socket.offAny();
     socket.disconnect();
     activeSocket = null;
-    useSocketStore.setState({ status: 'connecting' });
+    useSocketStore.setState({ status: 'closed' });
   };
 }
 

@@ -1,4 +1,5 @@
 import { getListItems, mapListItems } from '../utils/pages';
+import { restartQueries } from './restartQueries';
 
 function hasMessage(data, message) {
   return getListItems(data).some(({ id }) => id === message.id);
@@ -19,13 +20,8 @@ function replaceMessage(data, message) {
 /** Writes messages into the cached threads of one workspace. */
 export function createThreadCache(queryClient, workspaceKey) {
   const getQueryKey = (ticketId) => [...workspaceKey, 'messages', ticketId];
-
-  async function refetchThread(ticketId) {
-    const queryKey = getQueryKey(ticketId);
-    // Invalidation alone would wait for a first load instead of repeating it.
-    await queryClient.cancelQueries({ queryKey });
-    await queryClient.invalidateQueries({ queryKey });
-  }
+  const refetchThread = (ticketId) =>
+    restartQueries(queryClient, { queryKey: getQueryKey(ticketId) });
 
   function updateThread(ticketId, updateData) {
     const queryKey = getQueryKey(ticketId);

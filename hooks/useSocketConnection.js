@@ -1,6 +1,7 @@
 import { onlineManager, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 
+import { restartQueries } from '../api/restartQueries';
 import { openSocket, reconnectSocket } from '../api/socket';
 import { useSessionStore } from '../store/sessionStore';
 import { useWorkspaceStore } from '../store/workspaceStore';
@@ -14,7 +15,11 @@ export function useSocketConnection() {
   const token = useSessionStore((state) => state.token);
   const workspaceId = useWorkspaceStore((state) => state.workspaceId);
 
-  useEffect(() => openSocket({ serverUrl, token, workspaceId }), [serverUrl, token, workspaceId]);
+  // A layout effect runs before the screens start their queries, which wait for the handshake.
+  useLayoutEffect(
+    () => openSocket({ serverUrl, token, workspaceId }),
+    [serverUrl, token, workspaceId],
+  );
 
   useEffect(
     () =>
@@ -32,5 +37,5 @@ export function useSocketConnection() {
     }
   });
 
-  useSocketEvent('reconnect', () => queryClient.invalidateQueries());
+  useSocketEvent('reconnect', () => restartQueries(queryClient));
 }

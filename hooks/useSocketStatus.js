@@ -1,6 +1,6 @@
 import { useSocketStore } from '../store/socketStore';
 
-/** @returns {'connecting' | 'connected' | 'reconnecting'} */
+/** @returns {import('../store/socketStore').SocketStatus} */
 export function useSocketStatus() {
   return useSocketStore((state) => state.status);
 }

@@ -6,6 +6,7 @@ import { createFakeServices } from '../dev/fakes';
 import { navigationRef } from '../navigation/navigationRef';
 import { selectWorkspace } from '../store/workspaceStore';
 import { serveAccount, SERVER_URL, SESSION, WORKSPACE_ID } from './account';
+import { fakeSocket } from './fakeSocket';
 
 /** Starts the whole app from stored state, as a cold start does. */
 export async function renderApp({
@@ -13,6 +14,7 @@ export async function renderApp({
   isSignedIn = true,
   workspaceId = isSignedIn ? WORKSPACE_ID : null,
   memberships,
+  isSocketConnected = workspaceId !== null,
 } = {}) {
   serveAccount({ memberships });
   selectWorkspace(workspaceId);
@@ -24,5 +26,8 @@ export async function renderApp({
 
   const result = render(<App services={services} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  if (isSocketConnected) {
+    await fakeSocket.connect();
+  }
   return { services, ...result };
 }
