@@ -1,17 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
-import { ApiError } from '../api/ApiError';
 import { listMembers } from '../api/directory';
 import { createMessage } from '../api/messages';
 import { useServices } from '../context/ServicesProvider';
 import { getDraft, selectDraft, updateDraft, useDraftStore } from '../store/draftStore';
 import { normalizeBody } from '../utils/drafts';
+import { useAttachmentRequest } from './useAttachmentRequest';
 import { useDraftKey } from './useDraftKey';
 import { useRefetchWithoutSocket } from './useRefetchWithoutSocket';
 import { useSettleDraft } from './useSettleDraft';
 import { useThreadCache } from './useThreadCache';
-import { useUploadDraftFile } from './useUploadDraftFile';
 
 // The server refuses the id of a teammate who was removed after the draft was written.
 async function listMentionedMemberIds({ isInternal, mentionedUserIds }) {
@@ -34,45 +33,22 @@ export function useSendMessage(ticketId, { seenMessageId, onSent, onUnseenMessag
   const draftKey = useDraftKey(ticketId);
   const threadCache = useThreadCache();
   const settleDraft = useSettleDraft();
-  const uploadDraftFile = useUploadDraftFile(draftKey);
+  const sendWithFiles = useAttachmentRequest(draftKey);
   const refetchWithoutSocket = useRefetchWithoutSocket();
   const currentDraft = useDraftStore((state) => selectDraft(state, draftKey));
 
-  async function ensureUploaded(file, unavailableIds) {
-    if (file.attachmentId && !unavailableIds.includes(file.attachmentId)) {
-      return file;
-    }
-    try {
-      return { ...file, attachmentId: await uploadDraftFile(file) };
-    } catch (error) {
-      throw new ApiError({
-        code: 'upload_failed',
-        message: `upload of draft file ${file.id} failed: ${error.message}`,
-      });
-    }
-  }
-
-  async function postDraft(draft, unavailableIds = []) {
-    const files = await Promise.all(
-      draft.files.map((file) => ensureUploaded(file, unavailableIds)),
-    );
-    try {
-      return await createMessage(ticketId, {
+  function postDraft(draft) {
+    return sendWithFiles(draft.files, async (attachmentIds) =>
+      createMessage(ticketId, {
         body: normalizeBody(draft.body),
         isInternal: draft.isInternal,
-        attachmentIds: files.map(({ attachmentId }) => attachmentId),
+        attachmentIds,
         mentionedUserIds: await listMentionedMemberIds(draft),
         ticketChanges: draft.ticketChanges,
         lastSeenMessageId: seenMessageId,
         idempotencyKey: draft.idempotencyKey,
-      });
-    } catch (error) {
-      // The server deletes the uploads of an old draft. They are uploaded again, once.
-      if (error.code === 'attachment_unavailable' && unavailableIds.length === 0) {
-        return postDraft({ ...draft, files }, error.details.attachmentIds);
-      }
-      throw error;
-    }
+      }),
+    );
   }
 
   async function handleRefusal({ code }) {
@@ -89,7 +65,7 @@ export function useSendMessage(ticketId, { seenMessageId, onSent, onUnseenMessag
   }
 
   const mutation = useMutation({
-    mutationFn: (draft) => postDraft(draft),
+    mutationFn: postDraft,
     onError: handleRefusal,
     onSuccess(message) {
       settleDraft(message);

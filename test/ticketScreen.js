@@ -10,6 +10,11 @@ import { fakeApi } from './fakeApi';
 import { renderScreen } from './render';
 import { createPage, createTicket, serveDirectory } from './ticketFixtures';
 
+export const DRAFT_KEY = createDraftKey({
+  userId: USER.id,
+  workspaceId: WORKSPACE_ID,
+  ticketId: 'ticket-1',
+});
 export const LIST_ROUTE = 'GET /tickets/ticket-1/messages';
 export const SEND_ROUTE = 'POST /tickets/ticket-1/messages';
 export const UPDATE_ROUTE = 'PATCH /tickets/ticket-1';
@@ -67,10 +72,7 @@ export function holdResponse(route) {
 }
 
 export function saveDraft(fields) {
-  updateDraft(
-    createDraftKey({ userId: USER.id, workspaceId: WORKSPACE_ID, ticketId: 'ticket-1' }),
-    fields,
-  );
+  updateDraft(DRAFT_KEY, fields);
 }
 
 function TicketScreenWithEffects(screenProps) {

@@ -29,6 +29,12 @@ const LONG_TICKET = {
   ),
 };
 
+async function closeTicket(context) {
+  await stubThread(context, { ticket: CLOSED_TICKET });
+  await setAppState(context.page, 'background');
+  await setAppState(context.page, 'active');
+}
+
 /** `act` runs on the open ticket screen. It also gets `press(key)` and `type(text)`. */
 function createScene(name, { prepare, act, isLoading, configureFakes, ...thread } = {}) {
   return {
@@ -160,10 +166,16 @@ export default [
   createScene('closed-with-draft', {
     async act({ type, press, ...context }) {
       await type('One more thing: your next invoice will show the credit.');
-      await stubThread(context, { ticket: CLOSED_TICKET });
-      await setAppState(context.page, 'background');
-      await setAppState(context.page, 'active');
+      await closeTicket(context);
       await press('ticket:closed.draftTitle');
+    },
+  }),
+  createScene('follow-up-with-draft', {
+    async act({ type, press, ...context }) {
+      await type('One more thing: your next invoice will show the credit.');
+      await attachFiles(context.page, context.t('ticket:files.source.document'), [PDF_FILE]);
+      await closeTicket(context);
+      await press('ticket:closed.followUp');
     },
   }),
   createScene('macros', { act: ({ type }) => type('/th') }),

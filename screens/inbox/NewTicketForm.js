@@ -14,10 +14,14 @@ import { useServices } from '../../context/ServicesProvider';
 import { useTheme } from '../../context/ThemeProvider';
 import { useCreateTicket } from '../../hooks/useCreateTicket';
 import { useCurrentUserId } from '../../hooks/useCurrentUser';
+import { useDraft } from '../../hooks/useDraft';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useIsUploading } from '../../hooks/useIsUploading';
 import { useTextRules } from '../../hooks/useTextRules';
+import { hasMessageContent } from '../../utils/drafts';
 import { showErrorToast } from '../../utils/toast';
 import CustomerField from '../customers/CustomerField';
+import FollowUpFiles from './FollowUpFiles';
 import NewTicketProperties from './NewTicketProperties';
 
 export default function NewTicketForm({ requester = null, closedTicket }) {
@@ -27,14 +31,17 @@ export default function NewTicketForm({ requester = null, closedTicket }) {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const createRules = useTextRules();
-  const creation = useCreateTicket();
+  const creation = useCreateTicket(closedTicket?.id);
+  // Empty, except in the follow-up of a ticket that closed with an unsent draft.
+  const { draft } = useDraft(closedTicket?.id);
+  const isUploading = useIsUploading(draft.files);
   const { control, formState, handleSubmit, setFocus } = useForm({
     defaultValues: {
       requester,
       subject: closedTicket?.subject ?? '',
-      body: '',
+      body: draft.body,
       // Call notes must not be emailed by accident.
-      isInternal: true,
+      isInternal: hasMessageContent(draft) ? draft.isInternal : true,
       priority: closedTicket?.priority ?? 'normal',
       assigneeId: useCurrentUserId(),
       groupId: closedTicket?.groupId ?? null,
@@ -56,13 +63,7 @@ export default function NewTicketForm({ requester = null, closedTicket }) {
 
   function submitTicket({ requester: { id: requesterId }, subject, body, ...fields }) {
     creation.mutate(
-      {
-        ...fields,
-        requesterId,
-        subject: subject.trim(),
-        body: body.trim(),
-        followUpOfTicketId: closedTicket?.id,
-      },
+      { ...fields, requesterId, subject: subject.trim(), body: body.trim() },
       { onSuccess: openTicket },
     );
   }
@@ -75,7 +76,7 @@ export default function NewTicketForm({ requester = null, closedTicket }) {
           <Button
             variant="accent"
             label={t('newTicket.submit')}
-            isLoading={creation.isPending}
+            isLoading={creation.isPending || isUploading}
             isDisabled={isOffline}
             onPress={handleSubmit(submitTicket, reportMissingRequester)}
           />
@@ -111,9 +112,10 @@ export default function NewTicketForm({ requester = null, closedTicket }) {
         frameStyle={isInternal && { backgroundColor: colors.note }}
         rules={createRules({
           maxLength: MAX_BODY_LENGTH,
-          requiredMessage: t('newTicket.bodyRequired'),
+          requiredMessage: draft.files.length > 0 ? undefined : t('newTicket.bodyRequired'),
         })}
       />
+      {closedTicket && <FollowUpFiles closedTicketId={closedTicket.id} files={draft.files} />}
       <NewTicketProperties control={control} />
       <DiscardChangesGuard isDirty={formState.isDirty} saveStatus={creation.status} />
     </FormBody>

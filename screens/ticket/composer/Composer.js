@@ -13,9 +13,9 @@ import { useComposerEditor } from '../../../hooks/useComposerEditor';
 import { useDraft } from '../../../hooks/useDraft';
 import { useDraftFiles } from '../../../hooks/useDraftFiles';
 import { useIsOffline } from '../../../hooks/useIsOffline';
+import { useIsUploading } from '../../../hooks/useIsUploading';
 import { useMacros } from '../../../hooks/useMacros';
 import { useSendMessage } from '../../../hooks/useSendMessage';
-import { useUploadStore } from '../../../store/uploadStore';
 import { hasMessageContent, mergeTicketChanges, normalizeBody } from '../../../utils/drafts';
 import ComposerToolbar from './ComposerToolbar';
 import DraftFileList from './DraftFileList';
@@ -42,7 +42,7 @@ export default function Composer({ ticket, seenMessageId, onSent, onUnseenMessag
     onUnseenMessages,
   });
   const isOffline = useIsOffline();
-  const isUploading = useUploadStore(({ uploads }) => draft.files.some(({ id }) => id in uploads));
+  const isUploading = useIsUploading(draft.files);
 
   const { isInternal } = draft;
   const isTooLong = [...normalizeBody(draft.body)].length > MAX_BODY_LENGTH;

@@ -13,6 +13,7 @@ export default function DraftFileList({ files, onRemove, onRetry }) {
       horizontal
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
       contentContainerStyle={styles.list}
     >
       {[...files].reverse().map((file) => (
@@ -28,5 +29,6 @@ export default function DraftFileList({ files, onRemove, onRetry }) {
 }
 
 const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0 },
   list: { gap: SPACING.sm, paddingBottom: SPACING.sm },
 });
