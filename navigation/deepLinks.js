@@ -46,7 +46,7 @@ export function useDeepLinks() {
         requestScreen(request);
       }
     }
-    links.getInitialUrl().then(handleUrl);
+    handleUrl(links.consumeInitialUrl());
     return links.subscribe(handleUrl);
   }, [links]);
 }

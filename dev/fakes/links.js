@@ -10,7 +10,11 @@ export function createFakeLinks() {
     async openSystemSettings() {
       links.systemSettingsOpenCount += 1;
     },
-    getInitialUrl: async () => links.initialUrl,
+    consumeInitialUrl() {
+      const url = links.initialUrl;
+      links.initialUrl = null;
+      return url;
+    },
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
