@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import PortalHost from '../components/PortalHost';
 import ToastHost from '../components/ToastHost';
 import { useTheme } from '../context/ThemeProvider';
+import { useLockedBackButton } from '../hooks/useBackButton';
 import { useLayoutDirection } from '../hooks/useLayoutDirection';
 import { useSystemAppearance } from '../hooks/useSystemAppearance';
 import AppLock from '../screens/auth/AppLock';
@@ -21,6 +22,7 @@ export default function AppNavigation() {
   const { direction } = useLayoutDirection();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   useSystemAppearance();
+  useLockedBackButton();
 
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme} direction={direction}>

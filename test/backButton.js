@@ -1,11 +1,19 @@
+import { act } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 /** Call it before rendering. Returns a function that presses Android back and reports if it was consumed. */
 export function mockBackButton() {
-  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const listeners = new Set();
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
 
   return function pressBackButton() {
-    const [, newestListener] = addEventListener.mock.lastCall;
-    return newestListener();
+    let isConsumed;
+    act(() => {
+      isConsumed = [...listeners].reverse().some((listener) => listener());
+    });
+    return isConsumed;
   };
 }

@@ -7,13 +7,14 @@ import { createFakeServices } from '../../dev/fakes';
 import i18n from '../../i18n';
 import { disableAppLock, useAppLockStore } from '../../store/appLockStore';
 import { usePreferencesStore } from '../../store/preferencesStore';
+import { requestScreen } from '../../store/screenRequestStore';
 import { endSession, useSessionStore } from '../../store/sessionStore';
 import { TOKEN, USER } from '../../test/account';
 import { setAppState } from '../../test/appState';
 import { mockBackButton } from '../../test/backButton';
 import { createErrorResponse, fakeApi } from '../../test/fakeApi';
 import { fillField, pressButton, submitForm } from '../../test/forms';
-import { renderWithProviders } from '../../test/render';
+import { getCurrentRoute, renderWithProviders } from '../../test/render';
 import { renderApp } from '../../test/renderApp';
 import AppLock from './AppLock';
 
@@ -183,16 +184,48 @@ test.each([
   expect(useAppLockStore.getState().enabledUserId).toBe(expectedUserId);
 });
 
-test('Android back leaves a locked app', async () => {
-  const pressBackButton = mockBackButton();
-  const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
-  await renderAppLock();
-  await leaveApp(60_000);
+describe('Android back while locked', () => {
+  let pressBackButton;
 
-  const isHandled = pressBackButton();
+  beforeEach(() => {
+    pressBackButton = mockBackButton();
+    jest.spyOn(BackHandler, 'exitApp').mockReset();
+    useAppLockStore.setState({ enabledUserId: USER.id });
+  });
 
-  expect(isHandled).toBe(true);
-  expect(exitApp).toHaveBeenCalledTimes(1);
+  function renderLockedApp() {
+    const services = createFakeServices();
+    services.biometrics.promptResult = false;
+    return renderApp({ services });
+  }
+
+  test('leaves the app', async () => {
+    await renderLockedApp();
+
+    const isHandled = pressBackButton();
+
+    expect(isHandled).toBe(true);
+    expect(BackHandler.exitApp).toHaveBeenCalledTimes(1);
+  });
+
+  test('keeps the screen of the push that started the app', async () => {
+    requestScreen({ name: 'Ticket', params: { ticketId: 'ticket-1' } });
+    await renderLockedApp();
+
+    pressBackButton();
+
+    expect(getCurrentRoute().name).toBe('Ticket');
+  });
+
+  test('keeps a sheet that opened behind the lock', async () => {
+    const onClose = jest.fn();
+    renderWithProviders(<BottomSheet isOpen title="Reply" onClose={onClose} />);
+    await screen.findByText('Reply');
+
+    pressBackButton();
+
+    expect(onClose).not.toHaveBeenCalled();
+  });
 });
 
 test('the prompt of a cold start is in the chosen language', async () => {

@@ -1,11 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import Button from '../../components/Button';
 import Screen from '../../components/Screen';
 import { useBiometricPrompt, useBiometricsAvailability } from '../../hooks/useAppLock';
-import { useBackButton } from '../../hooks/useBackButton';
 import { unlockApp } from '../../store/appLockStore';
 import LockSignOut from './LockSignOut';
 import UnlockPasswordForm from './UnlockPasswordForm';
@@ -27,12 +26,6 @@ export default function LockScreen() {
     unlockWithBiometrics();
   });
   useEffect(() => handleLock(), []);
-
-  // Android's back button must not reach the hidden screens and sheets.
-  useBackButton(() => {
-    BackHandler.exitApp();
-    return true;
-  });
 
   return (
     <View role="dialog" aria-modal aria-label={t('lock.title')} style={StyleSheet.absoluteFill}>
