@@ -1,10 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
-
-import { createCrashReport } from '../api/crashReports';
 import { removeAllQueries } from '../api/queryPersistence';
-import { useServices } from '../context/ServicesProvider';
 import { useAppLockStore } from '../store/appLockStore';
-import { anonymizeError } from '../utils/anonymizeError';
+import { useCrashReporting } from './useCrashReporting';
 
 function prepareRestart() {
   // Cached data that a screen cannot render would crash it again.
@@ -14,16 +10,5 @@ function prepareRestart() {
 }
 
 export function useCrashRecovery() {
-  const { deviceInfo } = useServices();
-  const { mutate: sendReport } = useMutation({ mutationFn: createCrashReport });
-
-  return {
-    reportCrash: (error) =>
-      sendReport({
-        ...anonymizeError(error),
-        appVersion: deviceInfo.getAppVersion(),
-        platform: deviceInfo.getPlatform(),
-      }),
-    prepareRestart,
-  };
+  return { reportCrash: useCrashReporting(), prepareRestart };
 }

@@ -12,6 +12,7 @@ import { pickers } from './pickers';
 import { push } from './push';
 import { screenPrivacy } from './screenPrivacy';
 import { secureStorage } from './secureStorage';
+import { uncaughtErrors } from './uncaughtErrors';
 
 /** Everything that needs a phone. Components get it from useServices. */
 export const deviceServices = {
@@ -28,4 +29,5 @@ export const deviceServices = {
   push,
   screenPrivacy,
   secureStorage,
+  uncaughtErrors,
 };

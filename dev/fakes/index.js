@@ -11,6 +11,7 @@ import { createFakePickers } from './pickers';
 import { createFakePush } from './push';
 import { createFakeScreenPrivacy } from './screenPrivacy';
 import { createFakeSecureStorage } from './secureStorage';
+import { createFakeUncaughtErrors } from './uncaughtErrors';
 
 /** Both the preview and Jest use these, so creating one must not need a browser. */
 export function createFakeServices() {
@@ -28,5 +29,6 @@ export function createFakeServices() {
     push: createFakePush(),
     screenPrivacy: createFakeScreenPrivacy(),
     secureStorage: createFakeSecureStorage(),
+    uncaughtErrors: createFakeUncaughtErrors(),
   };
 }
