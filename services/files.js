@@ -1,10 +1,8 @@
+import { viewDocument } from '@react-native-documents/viewer';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
-import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
 
-const FLAG_GRANT_READ_URI_PERMISSION = 1;
 // expo-file-system leaves these characters unescaped, and Android's URI parser rejects them.
 const INVALID_URI_CHARACTER_PATTERN = /[[\]|^]/g;
 
@@ -25,15 +23,9 @@ function deleteEntry(entry) {
   }
 }
 
-function openFile(file, mime) {
-  if (Platform.OS === 'android') {
-    return startActivityAsync('android.intent.action.VIEW', {
-      data: file.contentUri,
-      type: mime,
-      flags: FLAG_GRANT_READ_URI_PERMISSION,
-    });
-  }
-  return shareAsync(file.uri);
+// A type without a viewer can still be saved or passed to another app.
+function openFile({ uri }, mimeType) {
+  return viewDocument({ uri, mimeType }).catch(() => shareAsync(uri, { mimeType }));
 }
 
 export const files = {
@@ -50,7 +42,7 @@ export const files = {
   /** Returns a draft file as a FormData value. */
   createUploadPart: ({ id, name, mime }) => ({ uri: getDraftFile(id).uri, name, type: mime }),
 
-  /** Downloads an attachment and hands it to the system. Rejects if no app opens its type. */
+  /** Downloads an attachment and opens it in Quick Look on iOS, or in another app on Android. */
   async openAttachment({ id, url, name, mime }) {
     const directory = ensureDirectory(new Directory(getDownloadDirectory(), id));
     const destination = new File(directory, name.replace(INVALID_URI_CHARACTER_PATTERN, '_'));

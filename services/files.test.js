@@ -1,15 +1,14 @@
+import { viewDocument } from '@react-native-documents/viewer';
 import { File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
-import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
 
 import { files } from './files';
 
 jest.mock('expo-image', () => ({
   Image: { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() },
 }));
-jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
+jest.mock('@react-native-documents/viewer', () => ({ viewDocument: jest.fn(async () => null) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const ATTACHMENT = {
@@ -28,6 +27,7 @@ async function savePickedFile(fileId) {
   await files.saveDraftFile(fileId, pickedFile.uri);
 }
 
+beforeEach(() => shareAsync.mockClear());
 afterEach(() => files.listDraftFileIds().forEach(files.deleteDraftFile));
 
 test('keeps a draft file outside the cache directory', async () => {
@@ -57,19 +57,22 @@ test('describes an upload part as React Native expects it', () => {
   });
 });
 
-test('hands a downloaded attachment to the system', async () => {
+test("opens a downloaded attachment in the system's viewer", async () => {
   await files.openAttachment(ATTACHMENT);
 
-  const { uri, contentUri } = getDownload();
-  const [openFile, ...expectedArguments] = Platform.select({
-    ios: [shareAsync, uri],
-    android: [
-      startActivityAsync,
-      'android.intent.action.VIEW',
-      { data: contentUri, type: 'application/pdf', flags: 1 },
-    ],
+  expect(viewDocument).toHaveBeenLastCalledWith({
+    uri: getDownload().uri,
+    mimeType: 'application/pdf',
   });
-  expect(openFile).toHaveBeenLastCalledWith(...expectedArguments);
+  expect(shareAsync).not.toHaveBeenCalled();
+});
+
+test('offers the share sheet for a type that no viewer opens', async () => {
+  viewDocument.mockRejectedValueOnce({ code: 'UNABLE_TO_OPEN_FILE_TYPE' });
+
+  await files.openAttachment(ATTACHMENT);
+
+  expect(shareAsync).toHaveBeenLastCalledWith(getDownload().uri, { mimeType: 'application/pdf' });
 });
 
 test('deletes downloaded documents and cached images', async () => {
