@@ -6,6 +6,7 @@ import { SPACING } from '../constants/tokens';
 import { useFormatters } from '../hooks/useFormatters';
 import { useNow } from '../hooks/useNow';
 import { useTimeZoneLabel } from '../hooks/useTimeZoneLabel';
+import { DEFAULT_LANGUAGE_CODE } from '../i18n/languages';
 import { matchesSearch } from '../utils/search';
 import { formatTimeZoneOffset, getTimeZoneCity, listTimeZones } from '../utils/timeZones';
 import Divider from './Divider';
@@ -14,24 +15,26 @@ import OptionRow from './OptionRow';
 import SearchField from './SearchField';
 
 export default function TimeZoneList({ value, deviceTimeZone, onSelect }) {
-  const { t } = useTranslation('notifications');
+  const { t, i18n } = useTranslation('notifications');
   const { formatCountry, formatTime } = useFormatters();
   const now = useNow();
   const [searchText, setSearchText] = useState('');
 
   const options = useMemo(
     () =>
-      listTimeZones(value).map(({ name, countryCodes }) => {
+      listTimeZones(value, i18n.language).map(({ name, city, countryCodes }) => {
         const offset = formatTimeZoneOffset(name, now);
         const keywords = [
           name,
+          city,
+          getTimeZoneCity(name, DEFAULT_LANGUAGE_CODE),
           offset,
           offset.replace('GMT', 'UTC'),
           ...countryCodes.map(formatCountry),
         ];
-        return { name, offset, keywords: keywords.join(' ') };
+        return { name, city, offset, keywords: keywords.join(' ') };
       }),
-    [value, now, formatCountry],
+    [value, i18n.language, now, formatCountry],
   );
 
   return (
@@ -54,9 +57,9 @@ export default function TimeZoneList({ value, deviceTimeZone, onSelect }) {
       <FlatList
         data={options.filter(({ keywords }) => matchesSearch(keywords, searchText))}
         keyExtractor={({ name }) => name}
-        renderItem={({ item: { name, offset } }) => (
+        renderItem={({ item: { name, city, offset } }) => (
           <OptionRow
-            title={getTimeZoneCity(name)}
+            title={city}
             subtitle={offset}
             subtitleDirection="ltr"
             value={formatTime(now, name)}

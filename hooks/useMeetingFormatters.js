@@ -2,21 +2,20 @@ import { useTranslation } from 'react-i18next';
 
 import { SLOT_MINUTES } from '../constants/bookings';
 import { isolateText } from '../utils/bidi';
-import { getTimeZoneCity } from '../utils/timeZones';
 import { useDeviceTimeZone } from './useDeviceSetting';
 import { useFormatters } from './useFormatters';
 
 /** Texts for meeting times, in the agent's timezone. */
 export function useMeetingFormatters() {
   const { t } = useTranslation('calendar');
-  const { formatTime, formatWeekdayDate } = useFormatters();
+  const { formatTime, formatTimeZoneCity, formatWeekdayDate } = useFormatters();
   const timeZone = useDeviceTimeZone();
 
   return {
     /** ["30 minutes", "Berlin time"] */
     slotDetails: [
       t('slots.duration', { minutes: SLOT_MINUTES }),
-      t('slots.timeZone', { city: isolateText(getTimeZoneCity(timeZone)) }),
+      t('slots.timeZone', { city: isolateText(formatTimeZoneCity(timeZone)) }),
     ],
 
     /** "Wed, Jan 13, 1:30 PM" */

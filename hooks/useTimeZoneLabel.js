@@ -1,9 +1,11 @@
-import { formatTimeZoneOffset, getTimeZoneCity } from '../utils/timeZones';
+import { formatTimeZoneOffset } from '../utils/timeZones';
+import { useFormatters } from './useFormatters';
 import { useJoinDetails } from './useJoinDetails';
 import { useNow } from './useNow';
 
 /** "Europe/Berlin" gives "Berlin · GMT+1". */
 export function useTimeZoneLabel(name) {
+  const { formatTimeZoneCity } = useFormatters();
   const joinDetails = useJoinDetails();
-  return joinDetails([getTimeZoneCity(name), formatTimeZoneOffset(name, useNow())]);
+  return joinDetails([formatTimeZoneCity(name), formatTimeZoneOffset(name, useNow())]);
 }

@@ -1,6 +1,7 @@
 import i18n from '../i18n';
 import { findLanguage } from '../i18n/languages';
 import moment from './moment';
+import { getTimeZoneCity } from './timeZones';
 
 const BYTES_PER_KILOBYTE = 1024;
 const BYTES_PER_MEGABYTE = 1024 * 1024;
@@ -69,5 +70,7 @@ export function createValueFormatters(languageCode) {
 
     /** "DE" gives "Germany". A code without a name is returned as it is. */
     formatCountry: (countryCode) => countryNames[countryCode] ?? countryCode,
+
+    formatTimeZoneCity: (timeZone) => getTimeZoneCity(timeZone, languageCode),
   };
 }

@@ -6,12 +6,12 @@ import { useJoinDetails } from '../../../hooks/useJoinDetails';
 import { useNow } from '../../../hooks/useNow';
 import { useUpcomingTimeText } from '../../../hooks/useUpcomingTimeText';
 import { isUpcoming } from '../../../utils/quietHours';
-import { formatTimeZoneOffset, getTimeZoneCity } from '../../../utils/timeZones';
+import { formatTimeZoneOffset } from '../../../utils/timeZones';
 
 /** Puts the server's computed state into words, and names the zone if the phone's clock differs. */
 export function useQuietHoursStatus({ quietStart, quietTz, isInQuietHours, quietHoursChangeAt }) {
   const { t } = useTranslation('notifications');
-  const { formatTime } = useFormatters();
+  const { formatTime, formatTimeZoneCity } = useFormatters();
   const { describeStart } = useUpcomingTimeText(quietTz);
   const joinDetails = useJoinDetails();
   const deviceTimeZone = useDeviceTimeZone();
@@ -29,6 +29,6 @@ export function useQuietHoursStatus({ quietStart, quietTz, isInQuietHours, quiet
     isInQuietHours
       ? t('quietHours.quietUntil', { end: formatTime(quietHoursChangeAt, quietTz) })
       : describeStart(quietHoursChangeAt),
-    differsFromDevice && t('quietHours.cityTime', { city: getTimeZoneCity(quietTz) }),
+    differsFromDevice && t('quietHours.cityTime', { city: formatTimeZoneCity(quietTz) }),
   ]);
 }
