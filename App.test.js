@@ -49,6 +49,18 @@ describe('cold start', () => {
 
     await waitForRoute('Settings');
   });
+
+  test('a reload does not reopen the launch link', async () => {
+    const services = createFakeServices();
+    services.links.initialUrl = 'covedesk://settings';
+    const { unmount } = await renderApp({ services });
+    await waitFor(() => expect(getCurrentRoute().name).toBe('Settings'));
+
+    unmount();
+    await renderApp({ services });
+
+    expect(getCurrentRoute().name).toBe('Inbox');
+  });
 });
 
 describe('before the first socket connection', () => {

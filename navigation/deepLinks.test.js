@@ -1,8 +1,3 @@
-import { waitFor } from '@testing-library/react-native';
-
-import { createFakeServices } from '../dev/fakes';
-import { getCurrentRoute } from '../test/render';
-import { renderApp } from '../test/renderApp';
 import { parseDeepLink } from './deepLinks';
 
 test.each([
@@ -25,16 +20,4 @@ test.each([
   'other://tickets/a1',
 ])('ignores %s', (url) => {
   expect(parseDeepLink(url)).toBeNull();
-});
-
-test('a reload does not reopen the launch link', async () => {
-  const services = createFakeServices();
-  services.links.initialUrl = 'covedesk://settings';
-  const { unmount } = await renderApp({ services });
-  await waitFor(() => expect(getCurrentRoute().name).toBe('Settings'));
-
-  unmount();
-  await renderApp({ services });
-
-  expect(getCurrentRoute().name).toBe('Inbox');
 });

@@ -20,4 +20,6 @@ jest.mock('zustand', () => ({
   create: require('./stores').createResettableStore,
 }));
 
+// On Android the toast animates in JavaScript, and each frame would render outside act.
+require('react-native').Platform.constants.isDisableAnimations = true;
 require('react-native-reanimated').setUpTests();

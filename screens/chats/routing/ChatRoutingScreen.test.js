@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { createErrorResponse, fakeApi } from '../../../test/fakeApi';
@@ -30,7 +30,8 @@ async function renderRouting(fields) {
 }
 
 async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
 }
 
 async function pickOpeningTime(time) {
