@@ -1,10 +1,10 @@
 import keyBy from 'lodash/keyBy';
-import noop from 'lodash/noop';
 import sortBy from 'lodash/sortBy';
 import unionBy from 'lodash/unionBy';
 
 import { isActiveWithAgent } from '../utils/chats';
 import { getListItems, mapListItems } from '../utils/pages';
+import { applyOverResponses } from './inFlightQueries';
 
 export function createChatKeys(workspaceKey) {
   return {
@@ -39,15 +39,10 @@ function mergeVisitors(data, visitors) {
 
 /** Applies responses and socket events to the cached chat queries, without refetching them. */
 export function createChatCache({ queryClient, keys, userId }) {
-  // A response that is in flight can predate the change, so the change is applied to it too.
   function updateQuery(queryKey, updateData) {
-    const applyUpdate = () =>
-      queryClient.setQueryData(queryKey, (data) => data && updateData(data));
-    const query = queryClient.getQueryCache().find({ queryKey });
-    applyUpdate();
-    if (query?.state.fetchStatus === 'fetching') {
-      query.promise.then(applyUpdate, noop);
-    }
+    applyOverResponses(queryClient, { queryKey }, () =>
+      queryClient.setQueryData(queryKey, (data) => data && updateData(data)),
+    );
   }
 
   return {

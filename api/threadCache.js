@@ -1,5 +1,5 @@
 import { getListItems, mapListItems } from '../utils/pages';
-import { restartQueries } from './restartQueries';
+import { restartQueries } from './inFlightQueries';
 
 function hasMessage(data, message) {
   return getListItems(data).some(({ id }) => id === message.id);

@@ -1,5 +1,6 @@
 import { getListItems, mapListItems } from '../utils/pages';
 import { matchesFilter } from '../utils/tickets';
+import { applyOverResponses } from './inFlightQueries';
 
 /** Reads and writes one ticket in every query that holds it. `keys` is the result of useTicketKeys. */
 export function createTicketCache({ queryClient, keys, userId }) {
@@ -34,13 +35,17 @@ export function createTicketCache({ queryClient, keys, userId }) {
   return {
     /** Updates the rows of `ticket` in place, and marks the order of all lists as stale. */
     applyTicket(ticket) {
-      // An event and a response can arrive in either order.
-      patchTicket(ticket.id, (cached) => (ticket.version < cached.version ? cached : ticket));
-      queryClient.invalidateQueries({ queryKey: keys.lists, refetchType: 'none' });
+      applyOverResponses(queryClient, { queryKey: keys.all }, () => {
+        // An event and a response can arrive in either order.
+        patchTicket(ticket.id, (cached) => (ticket.version < cached.version ? cached : ticket));
+        queryClient.invalidateQueries({ queryKey: keys.lists, refetchType: 'none' });
+      });
     },
 
     markTicketRead(ticketId) {
-      patchTicket(ticketId, (ticket) => ({ ...ticket, isUnread: false }));
+      applyOverResponses(queryClient, { queryKey: keys.all }, () =>
+        patchTicket(ticketId, (ticket) => ({ ...ticket, isUnread: false })),
+      );
     },
 
     setCounts(counts) {
@@ -49,11 +54,15 @@ export function createTicketCache({ queryClient, keys, userId }) {
 
     /** Refetches the mounted lists, except those with `meta.isOrderFrozen`. */
     refetchLists() {
-      queryClient.refetchQueries({
-        queryKey: keys.lists,
-        type: 'active',
-        predicate: (query) => !query.meta?.isOrderFrozen,
-      });
+      // A refetch replaces a running refetch, but it only joins a first load.
+      const firstLoadFilters = { queryKey: keys.lists, predicate: ({ state }) => !state.data };
+      applyOverResponses(queryClient, firstLoadFilters, () =>
+        queryClient.refetchQueries({
+          queryKey: keys.lists,
+          type: 'active',
+          predicate: (query) => !query.meta?.isOrderFrozen,
+        }),
+      );
     },
   };
 }

@@ -1,7 +1,7 @@
 import { onlineManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useLayoutEffect } from 'react';
 
-import { restartQueries } from '../api/restartQueries';
+import { restartQueries } from '../api/inFlightQueries';
 import { openSocket, reconnectSocket } from '../api/socket';
 import { useSessionStore } from '../store/sessionStore';
 import { useWorkspaceStore } from '../store/workspaceStore';

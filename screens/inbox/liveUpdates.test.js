@@ -8,6 +8,7 @@ import { fakeApi } from '../../test/fakeApi';
 import { fakeSocket } from '../../test/fakeSocket';
 import { renderScreen } from '../../test/render';
 import { createPage, createTicket } from '../../test/ticketFixtures';
+import { holdResponse } from '../../test/ticketScreen';
 import InboxScreen from './InboxScreen';
 
 // Each row render calls TicketChips once, so this mock counts row renders.
@@ -76,6 +77,19 @@ test('a burst of 100 updates causes two refetches', async () => {
   await advanceTime(20_000);
 
   expect(fakeApi.getRequests('GET /tickets').slice(1)).toHaveLength(2);
+});
+
+test("lists a ticket that arrives during a segment's first load", async () => {
+  const sendResponse = holdResponse('GET /tickets');
+  fireEvent.press(screen.getByRole('tab', { name: /All/ }));
+  await advanceTime();
+  fakeApi.on('GET /tickets', createPage([EXPORT_TICKET, REFUND_TICKET]));
+  await receiveEvent('ticket:updated', EXPORT_TICKET);
+
+  await sendResponse(createPage([REFUND_TICKET]));
+  await advanceTime();
+
+  expect(getRowSubjects()).toEqual(['Export', 'Refund']);
 });
 
 test('ticket:counts sets the segment counts', async () => {

@@ -8,6 +8,7 @@ import { createPage, createTicket } from '../../test/ticketFixtures';
 import {
   createMessage,
   getSendButton,
+  holdResponse,
   LIST_ROUTE,
   mountTicketScreen,
   pressControl,
@@ -41,6 +42,16 @@ test('opens an unread ticket with three requests', async () => {
       'POST /tickets/ticket-1/read',
     ]),
   );
+});
+
+test('keeps an update that arrives before an older response', async () => {
+  const sendResponse = holdResponse('GET /tickets/ticket-1');
+  mountTicketScreen();
+  await fakeSocket.receive('ticket:updated', createTicket({ priority: 'urgent', version: 2 }));
+
+  await sendResponse(createTicket({ priority: 'normal', version: 1 }));
+
+  expect(await screen.findByText('Urgent')).toBeOnTheScreen();
 });
 
 test('opens the customer from the header', async () => {
