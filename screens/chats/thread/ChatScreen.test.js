@@ -1,10 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { navigationRef } from '../../../navigation/navigationRef';
 import { setAppState } from '../../../test/appState';
 import { createChat, createChatMessage, renderWithChatEffects } from '../../../test/chatFixtures';
 import { fakeApi } from '../../../test/fakeApi';
 import { fakeSocket } from '../../../test/fakeSocket';
 import { getCurrentRoute } from '../../../test/render';
+import { holdResponse } from '../../../test/ticketScreen';
 import ChatScreen from './ChatScreen';
 
 const QUESTION = createChatMessage(1, 'Do you ship to Spain?');
@@ -234,6 +236,25 @@ describe('ending and converting', () => {
     await waitFor(() => expect(getCurrentRoute().params).toEqual({ ticketId: 'ticket-1' }));
     expect(fakeApi.getRequests('POST /chats/chat-1/convert')[0].body).toEqual(visitor);
   });
+
+  test.each([
+    ['end', 'End chat', 'End chat'],
+    ['convert', 'Convert to ticket', 'Create ticket'],
+  ])(
+    'a late %s response keeps the screen that the agent opened since',
+    async (action, sheetLabel, confirmLabel) => {
+      const sendResponse = holdResponse(`POST /chats/chat-1/${action}`);
+      await renderChat(createChat({ visitor: { name: 'Maya', email: 'maya@brightline.example' } }));
+      await pressButton(sheetLabel);
+      await pressButton(confirmLabel);
+      await act(async () => navigationRef.goBack());
+      await act(async () => navigationRef.navigate('Notifications'));
+
+      await sendResponse(createChat({ status: 'ended', ticketId: 'ticket-1', version: 2 }));
+
+      expect(getCurrentRoute().name).toBe('Notifications');
+    },
+  );
 
   test("shows a teammate's chat read-only", async () => {
     await renderChat(createChat({ agentId: 'user-2', agentName: 'Hana Sato' }));

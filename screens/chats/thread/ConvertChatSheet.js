@@ -25,7 +25,10 @@ export default function ConvertChatSheet({ chat, onClose }) {
   const mutation = useConvertChat(({ ticketId }) => {
     haptics.playLightImpact();
     onClose();
-    navigation.replace('Ticket', { ticketId });
+    // The agent can leave the chat before the response arrives.
+    if (navigation.isFocused()) {
+      navigation.replace('Ticket', { ticketId });
+    }
   });
 
   function showFieldError(error) {

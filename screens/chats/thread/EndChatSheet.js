@@ -12,7 +12,10 @@ export default function EndChatSheet({ chatId, isOpen, onClose }) {
   const mutation = useEndChat(() => {
     onClose();
     showSuccessToast(t('end.done'));
-    navigation.goBack();
+    // The agent can leave the chat before the response arrives.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   });
 
   return (
