@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes';
 import { useAuthEffects } from '../../../hooks/useAuthEffects';
+import { addOutboxMessage } from '../../../store/chatOutboxStore';
 import { createDraftKey, updateDraft } from '../../../store/draftStore';
 import { useSessionStore } from '../../../store/sessionStore';
 import { SERVER_URL, TOKEN, USER, WORKSPACE_ID } from '../../../test/account';
@@ -39,6 +40,16 @@ test('warns about unsent drafts before it signs out', async () => {
 
   expect(screen.getByText('You have 1 unsent draft. Signing out deletes it.')).toBeOnTheScreen();
   expect(useSessionStore.getState().token).toBe(TOKEN);
+});
+
+test("counts the user's unsent chat messages in the warning", async () => {
+  addOutboxMessage({ idempotencyKey: 'key-1', userId: USER.id, status: 'failed' });
+  addOutboxMessage({ idempotencyKey: 'key-2', userId: 'user-2', status: 'failed' });
+  renderWithProviders(<SignOutRowGroup />);
+
+  await pressButton('Sign out');
+
+  expect(screen.getByText(/^You have 1 unsent draft/)).toBeOnTheScreen();
 });
 
 test.each([
