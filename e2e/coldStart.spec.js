@@ -8,7 +8,9 @@ const SUBJECT = 'Export to CSV stops halfway';
 
 test.beforeEach(async ({ page, workspace, openApp }) => {
   await createAssignedTicket(workspace.agent, { subject: SUBJECT });
+  const pushRegistration = page.waitForResponse(`${SERVER_URL}/push/tokens`);
   await openApp(workspace.agent);
+  await pushRegistration;
   await page.getByText(SUBJECT).waitFor();
   await waitForIdleQueries(page);
 });

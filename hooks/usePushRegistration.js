@@ -35,7 +35,8 @@ export function usePushRegistration() {
   const { push } = useServices();
   const { permission } = usePushPermission();
   const workspaceId = useWorkspaceStore((state) => state.workspaceId);
-  const { data: summary, dataUpdatedAt } = useNotificationSummary();
+  const { data: summary, dataUpdatedAt, isFetching, isSuccess } = useNotificationSummary();
+  const isSummaryCurrent = isSuccess && !isFetching;
   const { mutate, isPending } = useRegistrationMutation();
   // A device without a token still gets pushes over the socket, so this query's error is ignored.
   const { data: token } = useQuery({
@@ -51,7 +52,7 @@ export function usePushRegistration() {
   });
 
   useEffect(() => {
-    if (!summary) {
+    if (!isSummaryCurrent) {
       return;
     }
     const registration = { token, workspaceId };
@@ -60,5 +61,5 @@ export function usePushRegistration() {
     } else if (permission === 'denied' && summary.pushRegistration) {
       saveRegistration(null);
     }
-  }, [summary, dataUpdatedAt, permission, token, workspaceId]);
+  }, [isSummaryCurrent, summary, dataUpdatedAt, permission, token, workspaceId]);
 }

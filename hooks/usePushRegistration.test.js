@@ -1,17 +1,20 @@
 import { focusManager, useIsFetching, useIsMutating } from '@tanstack/react-query';
 import { act, waitFor } from '@testing-library/react-native';
 
+import { queryClient } from '../api/queryClient';
+import { createUserKey } from '../api/queryKeys';
 import { selectWorkspace } from '../store/workspaceStore';
-import { WORKSPACE_ID } from '../test/account';
+import { USER, WORKSPACE_ID } from '../test/account';
 import { createErrorResponse, fakeApi } from '../test/fakeApi';
 import { createServicesWithPush, serveSummary } from '../test/notificationFixtures';
 import { renderHookWithProviders } from '../test/render';
+import { holdResponse } from '../test/ticketScreen';
 import { usePushRegistration } from './usePushRegistration';
 
 const REGISTRATION = { token: 'device-token', workspaceId: WORKSPACE_ID };
 
-/** Resolves once the token has been requested and no request is pending. */
-async function renderRegistration(pushFields) {
+/** Resolves once the token has been requested and `pendingCount` requests are pending. */
+async function renderRegistration(pushFields, { pendingCount = 0 } = {}) {
   const services = createServicesWithPush({
     getToken: jest.fn(async () => REGISTRATION.token),
     ...pushFields,
@@ -24,7 +27,7 @@ async function renderRegistration(pushFields) {
     { services },
   );
   await waitFor(() => expect(services.push.getToken).toHaveBeenCalled());
-  await waitFor(() => expect(result.current).toBe(0));
+  await waitFor(() => expect(result.current).toBe(pendingCount));
   return services.push;
 }
 
@@ -46,6 +49,16 @@ test('sends nothing if the server has the registration', async () => {
   await renderRegistration();
 
   expect(fakeApi.getRequests().map(({ route }) => route)).toEqual(['GET /me/notification-summary']);
+});
+
+test('does not act on a cached summary that is being refetched', async () => {
+  const summaryKey = [...createUserKey(USER.id), 'notification-summary'];
+  queryClient.setQueryData(summaryKey, { unreadCounts: {} }, { updatedAt: 1 });
+  holdResponse('GET /me/notification-summary');
+
+  await renderRegistration({}, { pendingCount: 1 });
+
+  expect(fakeApi.getRequests('POST /push/tokens')).toEqual([]);
 });
 
 test('registers a token that the phone has replaced', async () => {
