@@ -1,7 +1,6 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
-import { HANDSHAKE_TIMEOUT_MS } from './api/socket';
 import { createFakeServices } from './dev/fakes';
 import { requestScreen } from './store/screenRequestStore';
 import { useWorkspaceStore } from './store/workspaceStore';
@@ -66,45 +65,33 @@ describe('cold start', () => {
 describe('before the first socket connection', () => {
   const serveTicket = (subject) =>
     fakeApi.on('GET /tickets', createPage([createTicket({ subject })]));
-  const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
-  beforeEach(async () => {
+  test('the inbox loads', async () => {
     serveTicket('Old subject');
+
     await renderApp({ isSocketConnected: false });
+
+    expect(await screen.findByText('Old subject')).toBeOnTheScreen();
   });
 
-  test('a change is not missed', async () => {
-    await advanceTime(100);
-    serveTicket('New subject');
-
-    await fakeSocket.connect();
-
-    expect(await screen.findByText('New subject')).toBeOnTheScreen();
-    expect(fakeApi.getRequests('GET /tickets')).toHaveLength(1);
-  });
-
-  test('a failed handshake does not block the inbox', async () => {
-    await fakeSocket.disconnect();
-
-    expect(fakeApi.getRequests('GET /tickets')).toHaveLength(1);
-  });
-
-  test('a change during a slow handshake is refetched', async () => {
-    await advanceTime(HANDSHAKE_TIMEOUT_MS);
+  test('a missed event causes a refetch', async () => {
+    serveTicket('Old subject');
+    await renderApp();
     await screen.findByText('Old subject');
     serveTicket('New subject');
 
-    await fakeSocket.connect();
+    await fakeSocket.receive('events:missed', {});
 
     expect(await screen.findByText('New subject')).toBeOnTheScreen();
   });
 
-  test('a request that is still unanswered after a slow handshake is repeated', async () => {
+  test('a missed event repeats a request that is still unanswered', async () => {
     fakeApi.on('GET /tickets', () => new Promise(() => {}));
-    await advanceTime(HANDSHAKE_TIMEOUT_MS);
+    await renderApp();
+    await waitFor(() => expect(fakeApi.getRequests('GET /tickets')).toHaveLength(1));
     serveTicket('New subject');
 
-    await fakeSocket.connect();
+    await fakeSocket.receive('events:missed', {});
 
     expect(await screen.findByText('New subject')).toBeOnTheScreen();
   });
@@ -129,7 +116,10 @@ describe('workspace switch', () => {
 
     const [firstSocket, secondSocket] = fakeSocket.getSockets();
     expect(firstSocket.disconnect).toHaveBeenCalled();
-    expect(secondSocket.options.auth).toEqual({ token: TOKEN, workspaceId: 'workspace-2' });
+    expect(await secondSocket.getHandshake()).toMatchObject({
+      token: TOKEN,
+      workspaceId: 'workspace-2',
+    });
   });
 });
 

@@ -1,8 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
-import { AxiosError, create, getAdapter, isAxiosError, isCancel } from 'axios';
+import { AxiosError, create, isAxiosError, isCancel } from 'axios';
 
 import { endSession, useSessionStore } from '../store/sessionStore';
-import { useSocketStore, waitForSocketStatusChange } from '../store/socketStore';
 import { markWorkspaceAccessLost, useWorkspaceStore } from '../store/workspaceStore';
 import { ApiError } from './ApiError';
 
@@ -17,13 +16,6 @@ export const apiClient = create({
   transitional: { clarifyTimeoutError: true },
 });
 
-// A change between a read and the socket's handshake would be in neither the response nor an event.
-function deferUntilHandshake(config) {
-  const sendRequest = getAdapter(config.adapter);
-  const handshakeEnd = waitForSocketStatusChange();
-  config.adapter = (finalConfig) => handshakeEnd.then(() => sendRequest(finalConfig));
-}
-
 function prepareRequest(config) {
   if (config.baseURL) {
     return config;
@@ -37,9 +29,6 @@ function prepareRequest(config) {
   }
   if (workspaceId && !config.headers.has('X-Workspace')) {
     config.headers.set('X-Workspace', workspaceId);
-  }
-  if (config.method === 'get' && useSocketStore.getState().status === 'connecting') {
-    deferUntilHandshake(config);
   }
   return config;
 }

@@ -4,7 +4,6 @@ import { useSocketStore } from '../store/socketStore';
 import { ApiError } from './ApiError';
 import { REQUEST_TIMEOUT_MS } from './client';
 
-export const HANDSHAKE_TIMEOUT_MS = 3000;
 const MIN_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 15_000;
 
@@ -20,7 +19,7 @@ function dispatchEvent(eventName, payload) {
 
 /**
  * Besides the server's events there are "connect", for every connection, and "reconnect", for
- * one that follows a failure or a handshake timeout. Returns the function that removes the listener.
+ * one that follows a failure. Returns the function that removes the listener.
  */
 export function addSocketListener(eventName, listener) {
   const subscription = { eventName, listener };
@@ -32,8 +31,9 @@ export function addSocketListener(eventName, listener) {
 
 /** Opens the socket of one workspace, and returns the function that closes it. */
 export function openSocket({ serverUrl, token, workspaceId }) {
+  const openedAt = Date.now();
   const socket = io(serverUrl, {
-    auth: { token, workspaceId },
+    auth: (sendHandshake) => sendHandshake({ token, workspaceId, elapsedMs: getElapsedMs() }),
     transports: ['websocket'],
     forceNew: true,
     reconnectionDelay: MIN_RECONNECT_DELAY_MS,
@@ -41,16 +41,14 @@ export function openSocket({ serverUrl, token, workspaceId }) {
   });
   let reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
   let reconnectTimer;
-  // The handshake continues after its timeout. Only the requests stop waiting for it.
-  const handshakeTimer = setTimeout(markReconnecting, HANDSHAKE_TIMEOUT_MS);
 
-  function markReconnecting() {
-    useSocketStore.setState({ status: 'reconnecting' });
+  // The server sends "events:missed" if this period had an event. A reconnect refetches anyway.
+  function getElapsedMs() {
+    return useSocketStore.getState().status === 'connecting' ? Date.now() - openedAt : 0;
   }
 
   function handleConnect() {
     const isReconnect = useSocketStore.getState().status === 'reconnecting';
-    clearTimeout(handshakeTimer);
     reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
     useSocketStore.setState({ status: 'connected' });
     dispatchEvent('connect');
@@ -60,7 +58,7 @@ export function openSocket({ serverUrl, token, workspaceId }) {
   }
 
   function handleConnectionLoss() {
-    markReconnecting();
+    useSocketStore.setState({ status: 'reconnecting' });
     // socket.io-client does not retry after the server closed or refused the connection.
     if (!socket.active) {
       clearTimeout(reconnectTimer);
@@ -74,16 +72,14 @@ export function openSocket({ serverUrl, token, workspaceId }) {
   socket.on('disconnect', handleConnectionLoss);
   socket.onAny(dispatchEvent);
   activeSocket = socket;
-  useSocketStore.setState({ status: 'connecting' });
 
   return function closeSocket() {
-    clearTimeout(handshakeTimer);
     clearTimeout(reconnectTimer);
     socket.off();
     socket.offAny();
     socket.disconnect();
     activeSocket = null;
-    useSocketStore.setState({ status: 'closed' });
+    useSocketStore.setState({ status: 'connecting' });
   };
 }
 

@@ -14,11 +14,26 @@ beforeEach(async () => {
 
 afterEach(() => jest.useRealTimers());
 
-test('connects over WebSocket with the token and the workspace', () => {
-  expect(socket.options).toMatchObject({
-    auth: { token: TOKEN, workspaceId: WORKSPACE_ID },
-    transports: ['websocket'],
-  });
+test('connects over WebSocket with the token and the workspace', async () => {
+  expect(socket.options.transports).toEqual(['websocket']);
+  expect(await socket.getHandshake()).toMatchObject({ token: TOKEN, workspaceId: WORKSPACE_ID });
+});
+
+test('the first handshake has the time since the socket was opened', async () => {
+  closeSocket();
+  openSocket({ serverUrl: SERVER_URL, token: TOKEN, workspaceId: WORKSPACE_ID });
+
+  jest.advanceTimersByTime(400);
+
+  expect(await fakeSocket.getSockets()[1].getHandshake()).toMatchObject({ elapsedMs: 400 });
+});
+
+test('the handshake of a reconnect has no elapsed time', async () => {
+  await fakeSocket.disconnect();
+
+  jest.advanceTimersByTime(400);
+
+  expect(await socket.getHandshake()).toMatchObject({ elapsedMs: 0 });
 });
 
 test('delivers an event to its listener until the listener is removed', async () => {

@@ -1,5 +1,5 @@
 import { onlineManager, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useLayoutEffect } from 'react';
+import { useEffect } from 'react';
 
 import { restartQueries } from '../api/inFlightQueries';
 import { openSocket, reconnectSocket } from '../api/socket';
@@ -15,11 +15,7 @@ export function useSocketConnection() {
   const token = useSessionStore((state) => state.token);
   const workspaceId = useWorkspaceStore((state) => state.workspaceId);
 
-  // A layout effect runs before the screens start their queries, which wait for the handshake.
-  useLayoutEffect(
-    () => openSocket({ serverUrl, token, workspaceId }),
-    [serverUrl, token, workspaceId],
-  );
+  useEffect(() => openSocket({ serverUrl, token, workspaceId }), [serverUrl, token, workspaceId]);
 
   useEffect(
     () =>
@@ -38,4 +34,5 @@ export function useSocketConnection() {
   });
 
   useSocketEvent('reconnect', () => restartQueries(queryClient));
+  useSocketEvent('events:missed', () => restartQueries(queryClient));
 }

@@ -1,6 +1,6 @@
 import { useSocketStore } from '../store/socketStore';
 
-/** @returns {import('../store/socketStore').SocketStatus} */
+/** @returns {'connecting' | 'connected' | 'reconnecting'} */
 export function useSocketStatus() {
   return useSocketStore((state) => state.status);
 }

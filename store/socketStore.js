@@ -1,21 +1,10 @@
 import { create } from 'zustand';
 
-/** @typedef {'closed' | 'connecting' | 'connected' | 'reconnecting'} SocketStatus */
-
 export const useSocketStore = create(() => ({
   /**
-   * "connecting" lasts until the first handshake succeeds, fails or times out.
+   * "connecting" lasts until the first attempt succeeds or fails.
    *
-   * @type {SocketStatus}
+   * @type {'connecting' | 'connected' | 'reconnecting'}
    */
-  status: 'closed',
+  status: 'connecting',
 }));
-
-export function waitForSocketStatusChange() {
-  return new Promise((resolve) => {
-    const unsubscribe = useSocketStore.subscribe(() => {
-      unsubscribe();
-      resolve();
-    });
-  });
-}

@@ -13,6 +13,7 @@ export function createSocket(url, options) {
     listeners,
     active: true,
     connected: false,
+    getHandshake: () => new Promise(options.auth),
     on: (eventName, listener) => listeners.set(eventName, listener),
     onAny: (listener) => listeners.set('*', listener),
     off: () => listeners.clear(),

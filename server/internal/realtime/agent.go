@@ -18,6 +18,7 @@ const sessionCheckInterval = 30 * time.Second
 
 func (s *Server) registerAgentNamespace() {
 	s.handleHandshake(s.agents, func(ctx context.Context, client *socket.Socket) error {
+		s.recordConnectStart(client)
 		actor, err := s.authenticateAgent(ctx, client)
 		if err != nil {
 			return err
@@ -32,6 +33,7 @@ func (s *Server) registerAgentNamespace() {
 		s.registerNotificationEvents(client, actor)
 		return nil
 	})
+	_ = s.agents.On("connection", func(arguments ...any) { s.reportMissedEvents(arguments[0].(*socket.Socket)) })
 }
 
 // authenticateAgent checks the handshake's {token, workspaceId}.
@@ -54,7 +56,9 @@ func (s *Server) RunSessionChecks(ctx context.Context) {
 		select {
 		case <-ctx.Done():
 			return
-		case <-ticker.Chan():
+		case now := <-ticker.Chan():
+			// A client abandons a handshake before this interval has passed.
+			s.deliveries.deleteDeliveriesBefore(now.Add(-sessionCheckInterval))
 			for _, client := range s.agents.Sockets().Values() {
 				s.checkSession(ctx, client)
 			}

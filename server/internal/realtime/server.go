@@ -28,9 +28,10 @@ const (
 // Server holds the sockets of one instance.
 type Server struct {
 	*services.Services
-	io       *socket.Server
-	agents   socket.Namespace
-	visitors socket.Namespace
+	io         *socket.Server
+	agents     socket.Namespace
+	visitors   socket.Namespace
+	deliveries deliveryLog
 }
 
 // NewServer returns a Server that delivers the event bus to its sockets.
@@ -45,6 +46,7 @@ func NewServer(domainServices *services.Services) *Server {
 	options.SetCors(&types.Cors{Origin: "*"})
 	io := socket.NewServer(nil, options)
 	s := &Server{Services: domainServices, io: io, agents: io.Sockets(), visitors: io.Of("/visitor", nil)}
+	s.deliveries.timesByRoom = map[socket.Room]time.Time{}
 	s.registerAgentNamespace()
 	s.registerVisitorNamespace()
 	s.Events.SetHandler(s.deliverEvent)
@@ -72,6 +74,7 @@ func (s *Server) deliverEvent(published event.Event) {
 	if published.Room.IsVisitorRoom() {
 		namespace = s.visitors
 	}
+	s.deliveries.recordDelivery(socket.Room(published.Room), s.Clock.Now())
 	room := namespace.To(socket.Room(published.Room))
 	if err := room.Emit(published.Name, published.Payload); err != nil {
 		s.Logger.Error("emit socket event", "event", published.Name, "error", err)

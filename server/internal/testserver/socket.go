@@ -33,6 +33,16 @@ func (c *Client) TryConnect() (*Socket, error) {
 	})
 }
 
+// ConnectWithAuth is Connect with the given handshake payload.
+func (c *Client) ConnectWithAuth(auth map[string]any) *Socket {
+	c.t.Helper()
+	socket, err := recordSocket(c.t, func(listener apiclient.EventListener) (*apiclient.Socket, error) {
+		return apiclient.ConnectSocket(c.t.Context(), c.BaseURL, "/", auth, nil, listener)
+	})
+	require.NoError(c.t, err)
+	return socket
+}
+
 // Send emits an event and returns its acknowledgement.
 func (s *Socket) Send(name string, payload any) apiclient.Acknowledgement {
 	s.t.Helper()
