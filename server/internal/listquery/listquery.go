@@ -100,12 +100,8 @@ func (l List) BuildStatement(arguments pgx.NamedArgs, searchText string) Stateme
 	return Statement{SQL: l.searchSQL, Arguments: arguments}
 }
 
-// SelectRows runs statement. Row has one field for each column of the view, in the same order.
-func SelectRows[Row any](ctx context.Context, db *database.DB, statement Statement) ([]Row, error) {
-	rows, err := db.Query(ctx, statement.SQL, statement.Arguments)
-	if err != nil {
-		return nil, err
-	}
+// SelectRows returns the rows of each statement in turn. Row has one field for each column of the view, in the same order.
+func SelectRows[Row any](ctx context.Context, db *database.DB, statements ...Statement) ([]Row, error) {
 	// pgx.RowToStructByPos would collect the field addresses again for each row.
 	var row Row
 	var fieldAddresses []any
@@ -113,11 +109,18 @@ func SelectRows[Row any](ctx context.Context, db *database.DB, statement Stateme
 		fieldAddresses = append(fieldAddresses, field.Addr().Interface())
 	}
 	page := make([]Row, 0, PageSize+1)
-	_, err = pgx.ForEachRow(rows, fieldAddresses, func() error {
+	appendRow := func() error {
 		page = append(page, row)
 		return nil
-	})
-	return page, err
+	}
+	for _, statement := range statements {
+		// ForEachRow returns the error of Query.
+		rows, _ := db.Query(ctx, statement.SQL, statement.Arguments)
+		if _, err := pgx.ForEachRow(rows, fieldAddresses, appendRow); err != nil {
+			return nil, err
+		}
+	}
+	return page, nil
 }
 
 func splitWords(text string) []string {

@@ -66,13 +66,9 @@ func (s *Service) ListTags(ctx context.Context, workspaceID uuid.UUID) ([]string
 
 // selectPage makes one page of the statements' rows, in the order of the statements.
 func (s *Service) selectPage(ctx context.Context, actor identity.Actor, statements ...listquery.Statement) (api.TicketList, error) {
-	var rows []store.TicketDetail
-	for _, statement := range statements {
-		selected, err := listquery.SelectRows[store.TicketDetail](ctx, s.DB, statement)
-		if err != nil {
-			return api.TicketList{}, fmt.Errorf("list tickets of workspace %s: %w", actor.WorkspaceID, err)
-		}
-		rows = append(rows, selected...)
+	rows, err := listquery.SelectRows[store.TicketDetail](ctx, s.DB, statements...)
+	if err != nil {
+		return api.TicketList{}, fmt.Errorf("list tickets of workspace %s: %w", actor.WorkspaceID, err)
 	}
 	rows, nextCursor, err := cursor.SplitPage(rows, listquery.PageSize, getSortKey)
 	tickets := make([]api.Ticket, len(rows))
