@@ -21,13 +21,14 @@ SELECT id FROM outbound_emails WHERE status = 'pending' AND next_attempt_at <= @
 -- name: StartAttempt :one
 -- Schedules the next attempt first, so that a crash during this one is retried with backoff too.
 -- The delay doubles from 5 seconds to 15 minutes.
+-- With status = 'pending', here or in RecordAttemptResult, the planner scans the index of all pending rows.
 UPDATE outbound_emails
 SET attempt_count = attempt_count + 1, last_error = '',
   lease_expires_at = now() + make_interval(secs => @lease_seconds),
   next_attempt_at = sqlc.arg(now)::timestamptz + make_interval(secs => least(5 * power(2, attempt_count), 900))
 WHERE id = (
   SELECT due.id FROM outbound_emails AS due
-  WHERE due.id = @id AND due.status = 'pending' AND due.next_attempt_at <= @now
+  WHERE due.id = @id AND due.status NOT IN ('sent', 'failed') AND due.next_attempt_at <= @now
     AND (due.lease_expires_at IS NULL OR due.lease_expires_at <= now())
   FOR NO KEY UPDATE SKIP LOCKED
 )
@@ -47,7 +48,7 @@ UPDATE outbound_emails SET lease_expires_at = NULL WHERE id = @id AND attempt_co
 UPDATE outbound_emails
 SET status = @status, last_error = @last_error,
   encrypted_content = CASE WHEN sqlc.arg(status) = 'pending' THEN encrypted_content END
-WHERE id = @id AND status = 'pending';
+WHERE id = @id AND status NOT IN ('sent', 'failed');
 
 -- name: MarkEmailBounced :one
 UPDATE outbound_emails SET status = 'failed', last_error = 'bounced', encrypted_content = NULL
