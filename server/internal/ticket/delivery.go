@@ -53,9 +53,9 @@ func (s *Service) queueReplyEmail(ctx context.Context, ticket store.Ticket, repl
 	if err != nil {
 		return email.Queued{}, err
 	}
-	requester, err := s.customers.GetCustomer(ctx, ticket.WorkspaceID, ticket.RequesterID)
+	requesterEmail, err := s.queries.GetCustomerEmail(ctx, ticket.RequesterID)
 	if err != nil {
-		return email.Queued{}, err
+		return email.Queued{}, fmt.Errorf("get email address of customer %s: %w", ticket.RequesterID, err)
 	}
 	references, err := s.queries.ListEmailMessageIDs(ctx, store.ListEmailMessageIDsParams{TicketID: ticket.ID, BeforeSequenceNumber: reply.SequenceNumber})
 	if err != nil {
@@ -68,8 +68,8 @@ func (s *Service) queueReplyEmail(ctx context.Context, ticket store.Ticket, repl
 	return s.emails.QueueEmail(ctx, email.Message{
 		WorkspaceID:   ticket.WorkspaceID,
 		SenderName:    fmt.Sprintf("%s (%s)", reply.AuthorName, ticketWorkspace.Name),
-		To:            requester.Email,
-		ToName:        requester.Name,
+		To:            requesterEmail,
+		ToName:        ticket.RequesterName,
 		Subject:       formatEmailSubject(ticket.Subject, len(references) > 0),
 		Locale:        ticketWorkspace.Locale,
 		Text:          reply.Body,

@@ -21,6 +21,9 @@ RETURNING last_number;
 -- name: LockCustomerName :one
 SELECT name FROM customers WHERE workspace_id = @workspace_id AND id = @id FOR KEY SHARE;
 
+-- name: GetCustomerEmail :one
+SELECT email FROM customers WHERE id = @id;
+
 -- name: CreateTicket :one
 INSERT INTO tickets (
   id, workspace_id, number, subject, status, priority, channel, group_id, assignee_id, requester_id, requester_name,
