@@ -19,6 +19,8 @@ const (
 	workerCount      = 6
 	taskPollInterval = 100 * time.Millisecond
 	periodicTimeout  = 10 * time.Minute
+	// Jobs that start together would each open a database connection.
+	jobStartInterval = 30 * time.Millisecond
 )
 
 type periodicJob struct {
@@ -89,6 +91,7 @@ func (r *Runner) RunPeriodicJobs(ctx context.Context) {
 	var group sync.WaitGroup
 	for _, job := range r.periodicJobs {
 		group.Go(func() { r.repeatJob(ctx, job) })
+		time.Sleep(jobStartInterval)
 	}
 	group.Wait()
 }
