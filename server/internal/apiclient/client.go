@@ -5,6 +5,7 @@ import (
 	"bytes"
 	"context"
 	"encoding/json"
+	"errors"
 	"fmt"
 	"io"
 	"net/http"
@@ -59,17 +60,20 @@ func (c Client) SendJSON(ctx context.Context, method, path string, body, result 
 	if err != nil {
 		return err
 	}
-	response, err := SendRequest(request)
+	response, err := HTTP.Do(request)
 	if err != nil {
 		return err
 	}
-	if response.Status >= http.StatusBadRequest {
-		return fmt.Errorf("%s %s: status %d: %s", method, path, response.Status, response.Body)
+	defer response.Body.Close()
+	if response.StatusCode >= http.StatusBadRequest {
+		failure, _ := io.ReadAll(response.Body)
+		return fmt.Errorf("%s %s: status %d: %s", method, path, response.StatusCode, failure)
 	}
-	if result == nil {
-		return nil
+	if result != nil {
+		err = json.NewDecoder(response.Body).Decode(result)
 	}
-	return json.Unmarshal(response.Body, result)
+	_, readError := io.Copy(io.Discard, response.Body)
+	return errors.Join(err, readError)
 }
 
 // Response is a response whose body has been read.
