@@ -10,6 +10,7 @@ import (
 	"strconv"
 	"strings"
 	"unicode"
+	"unicode/utf8"
 
 	"github.com/jackc/pgx/v5"
 
@@ -21,6 +22,8 @@ const (
 	PageSize = 25
 	// scanLimit is the number of leading rows that a search reads before it uses the search index.
 	scanLimit = 2500
+	// Each key slows an index lookup, so a long search text uses about this many of its trigrams, and at least one per word.
+	maximumTrigramCount = 20
 )
 
 const selectPage = `SELECT * FROM {view} WHERE id = ANY (ARRAY({ids})) ORDER BY {order}`
@@ -41,8 +44,8 @@ WITH search AS MATERIALIZED (
   SELECT id FROM unnest({segments}) WITH ORDINALITY AS segments (segment, segment_index), LATERAL (
     SELECT id FROM (
       SELECT * FROM {table}
-      WHERE build_search_keys(workspace_id, {rowSegment}, ARRAY[search_text])
-        @> build_search_keys(@workspace_id, segment, (SELECT patterns FROM search))
+      WHERE build_search_keys(workspace_id, {rowSegment}, ARRAY[search_text], 1)
+        @> build_search_keys(@workspace_id, segment, (SELECT patterns FROM search), @trigram_step)
       OFFSET 0
     ) AS candidate_rows
     WHERE {condition} AND search_text LIKE ALL ((SELECT patterns FROM search)::text[]) ORDER BY {order} LIMIT {limit}
@@ -97,6 +100,7 @@ func (l List) BuildStatement(arguments pgx.NamedArgs, searchText string) Stateme
 	}
 	arguments = maps.Clone(arguments)
 	arguments["words"] = splitWords(searchText)
+	arguments["trigram_step"] = 1 + utf8.RuneCountInString(searchText)/maximumTrigramCount
 	return Statement{SQL: l.searchSQL, Arguments: arguments}
 }
 
