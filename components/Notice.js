@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/tokens';
@@ -24,6 +25,7 @@ export default function Notice({
   isLive = true,
   style,
 }) {
+  const { t } = useTranslation('format');
   const { tones } = useTheme();
   const { tone, role, icon: defaultIcon } = VARIANTS[variant];
 
@@ -45,7 +47,7 @@ export default function Notice({
         <Icon name={icon ?? defaultIcon} size={19} tone={tone} />
         <Text tone={tone} style={styles.text}>
           {Boolean(title) && <Text weight="bold">{title}</Text>}
-          {Boolean(title && message) && (isInline ? ' · ' : '\n')}
+          {Boolean(title && message) && (isInline ? t('detailSeparator') : '\n')}
           {Boolean(message) && <Text>{message}</Text>}
         </Text>
       </View>

@@ -48,6 +48,12 @@ describe('the source code', () => {
   });
 });
 
+test('Arabic has no middle dot, which looks like its digit zero', () => {
+  const entries = listEntries(findLanguage('ar'));
+
+  expect(listIds(entries.filter(({ text }) => text.includes('·')))).toEqual([]);
+});
+
 describe.each(LANGUAGES)('$code', (language) => {
   const entries = listEntries(language);
 
