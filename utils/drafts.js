@@ -1,5 +1,7 @@
 import union from 'lodash/union';
 
+import { isTriggerCharacter } from './suggestions';
+
 /**
  * @typedef {object} DraftFile
  * @property {string} id Names the copy of the file on this device.
@@ -14,7 +16,7 @@ import union from 'lodash/union';
  * @property {string} body
  * @property {boolean} isInternal
  * @property {DraftFile[]} files
- * @property {object} ticketChanges The field changes that macros queued.
+ * @property {object} ticketChanges The field changes that commit with the message.
  * @property {string[]} mentionedUserIds
  * @property {string} [idempotencyKey] Set from the first send until the app has seen the stored message.
  * @property {boolean} [isPickerOpen] Still true after a restart if Android ended the app under the picker.
@@ -29,9 +31,10 @@ export const EMPTY_DRAFT = {
   mentionedUserIds: [],
 };
 
-/** Returns `body` as the server stores it. */
+/** Returns the text to send for `body`, as the server stores it. A lone "/" or "@" is no text. */
 export function normalizeBody(body) {
-  return body.replaceAll('\0', '').replace(/\r\n?/g, '\n').trim();
+  const text = body.replaceAll('\0', '').replace(/\r\n?/g, '\n').trim();
+  return isTriggerCharacter(text) ? '' : text;
 }
 
 export function hasMessageContent({ body, files }) {

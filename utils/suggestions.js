@@ -4,6 +4,12 @@ import { matchesSearch } from './search';
 const MACRO_PATTERN = /(?:^|\s)[/／]([\w-]{0,30})$/;
 // An "@" that follows a character of an email address starts no mention.
 const MENTION_PATTERN = /(?:^|[^\w.%+-])[@＠](?!\s)([^@＠\n]{0,100})$/;
+const TRIGGER_PATTERN = /^[/／@＠]$/;
+
+/** Reports whether `text` is only the character that opens a suggestion list. */
+export function isTriggerCharacter(text) {
+  return TRIGGER_PATTERN.test(text);
+}
 
 /** Returns the partial shortcut after a "/" that starts the last word, or undefined. */
 export function findMacroSearch(textBeforeCursor) {

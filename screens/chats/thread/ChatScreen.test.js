@@ -65,6 +65,14 @@ describe('sending', () => {
     expect(screen.getAllByTestId('message-bubble')[0]).toHaveTextContent(/We do\..*Sending/);
   });
 
+  test('disables Send while the input holds only the slash of the Macros button', async () => {
+    await renderChat();
+
+    await pressButton('Macros');
+
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+
   test('retries a failed message with the same idempotency key', async () => {
     timeOutSends();
     await renderChat();

@@ -1,12 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { selectDraftCount, useDraftStore } from '../../../store/draftStore';
+import { USER } from '../../../test/account';
 import { createErrorResponse, fakeApi } from '../../../test/fakeApi';
 import { createPage } from '../../../test/ticketFixtures';
 import {
   getInput,
+  getSendButton,
   pressControl,
   pressSend,
   renderTicketScreen,
+  saveDraft,
   SEND_ROUTE,
   typeText,
 } from '../../../test/ticketScreen';
@@ -91,6 +95,30 @@ describe('macros', () => {
     typeText('/unknown');
 
     expect(await pressSend()).toMatchObject({ body: '/unknown' });
+  });
+});
+
+describe('a lone trigger character', () => {
+  test.each(['/', ' / ', '／', '@'])('"%s" cannot be sent', async (text) => {
+    await act(async () => typeText(text));
+
+    expect(getSendButton()).toBeDisabled();
+  });
+
+  test('is not a draft', async () => {
+    await pressControl('Macros');
+    await screen.findByText('/thanks');
+
+    expect(selectDraftCount(useDraftStore.getState(), USER.id)).toBe(0);
+  });
+
+  test('is left out of a message with a file', async () => {
+    const file = { id: 'file-1', name: 'invoice.pdf', mime: 'application/pdf', sizeBytes: 2000 };
+    act(() => saveDraft({ files: [{ ...file, attachmentId: 'attachment-1' }] }));
+
+    await pressControl('Macros');
+
+    expect(await pressSend()).toMatchObject({ body: '', attachmentIds: ['attachment-1'] });
   });
 });
 
