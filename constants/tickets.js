@@ -3,6 +3,14 @@ export const INBOX_FILTERS = ['mine', 'unassigned', 'all'];
 // The server alone sets "new" and "closed".
 export const SELECTABLE_STATUSES = ['open', 'pending', 'solved'];
 
+export const STATUS_TONES = {
+  new: 'violet',
+  open: 'blue',
+  pending: 'amber',
+  solved: 'green',
+  closed: 'neutral',
+};
+
 export const PRIORITIES = ['low', 'normal', 'high', 'urgent'];
 
 export const SLA_RISK_WINDOW_MS = 30 * 60 * 1000;

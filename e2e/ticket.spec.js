@@ -48,6 +48,23 @@ test('acceptance check 5: the /thanks macro inserts its body and solves the tick
   });
 });
 
+test('the status chosen beside Send commits with the reply', async ({
+  page,
+  ticket,
+  workspace,
+  createApi,
+}) => {
+  await page.getByRole('button', { name: 'Next status' }).click();
+  await page.getByRole('radio', { name: 'Solved' }).click();
+
+  await sendMessage(page, 'The refund is on its way.');
+
+  await expect(page.getByRole('button', { name: /^Solved/ })).toBeVisible();
+  expect(await createApi(workspace.agent).get(`/tickets/${ticket.id}`)).toMatchObject({
+    status: 'solved',
+  });
+});
+
 test('acceptance check 6: one save of the Properties sheet moves the row to Mine', async ({
   page,
   workspace,

@@ -1,14 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { STATUS_TONES } from '../../constants/tickets';
 import Chip from '../Chip';
-
-const STATUS_TONES = {
-  new: 'violet',
-  open: 'blue',
-  pending: 'amber',
-  solved: 'green',
-  closed: 'neutral',
-};
 
 export default function StatusChip({ status, ...chipProps }) {
   const { t } = useTranslation('inbox');

@@ -83,6 +83,8 @@ function createUploadScene(name, interceptUploads) {
 }
 
 const openProperties = ({ press }) => press('ticket:properties.title');
+const openNextStatus = ({ page, t }) =>
+  page.getByRole('button', { name: t('ticket:composer.nextStatus.title') }).click();
 const openImage = ({ page }) => page.getByRole('button', { name: SCREENSHOT.name }).click();
 
 export default [
@@ -183,6 +185,14 @@ export default [
     async act({ page, type }) {
       await type('/escalate');
       await page.getByRole('button', { name: '/escalate' }).click();
+    },
+  }),
+  createScene('next-status', { act: openNextStatus }),
+  createScene('next-status-queued', {
+    async act({ type, press, ...context }) {
+      await type('The refund is on its way.');
+      await openNextStatus(context);
+      await press('inbox:status.solved', 'radio');
     },
   }),
   createScene('mentions', {

@@ -1,3 +1,4 @@
+import omit from 'lodash/omit';
 import union from 'lodash/union';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -21,6 +22,7 @@ import ComposerToolbar from './ComposerToolbar';
 import DraftFileList from './DraftFileList';
 import FileErrorNotices from './FileErrorNotices';
 import MentionList from './MentionList';
+import NextStatusButton from './NextStatusButton';
 import QueuedChanges from './QueuedChanges';
 import SendErrorNotice from './SendErrorNotice';
 
@@ -52,6 +54,11 @@ export default function Composer({ ticket, seenMessageId, onSent, onUnseenMessag
   function applyMacro(macro) {
     editor.insertMacro(macro);
     changeDraft({ ticketChanges: mergeTicketChanges(draft.ticketChanges, macro.actions) });
+  }
+
+  function queueStatus(status) {
+    const otherChanges = omit(draft.ticketChanges, 'status');
+    changeDraft({ ticketChanges: status ? { ...otherChanges, status } : otherChanges });
   }
 
   function mentionMember(member) {
@@ -112,6 +119,11 @@ export default function Composer({ ticket, seenMessageId, onSent, onUnseenMessag
           onPickFiles={pickFiles}
           onMacroPress={editor.toggleMacroList}
         >
+          <NextStatusButton
+            status={draft.ticketChanges.status}
+            isDisabled={isSending}
+            onChange={queueStatus}
+          />
           <SendButton
             label={isInternal ? t('composer.sendNote') : t('composer.sendReply')}
             isLoading={isSending}
