@@ -8,7 +8,7 @@ import StatusChip from './StatusChip';
 
 const MAX_VISIBLE_TAG_COUNT = 2;
 
-export default function TicketChips({ ticket, assigneeLabel }) {
+export default function TicketChips({ ticket }) {
   const { formatNumber } = useFormatters();
   const hiddenTagCount = ticket.tags.length - MAX_VISIBLE_TAG_COUNT;
 
@@ -18,7 +18,6 @@ export default function TicketChips({ ticket, assigneeLabel }) {
       <PriorityChip priority={ticket.priority} />
       <ChannelChip channel={ticket.channel} />
       {Boolean(ticket.groupName) && <Chip icon="people-outline" label={ticket.groupName} />}
-      {Boolean(assigneeLabel) && <Chip icon="person-outline" label={assigneeLabel} />}
       {ticket.tags.slice(0, MAX_VISIBLE_TAG_COUNT).map((tag) => (
         <Chip key={tag} isOutlined label={tag} />
       ))}

@@ -16,8 +16,10 @@ import Text from '../Text';
 import TicketChips from './TicketChips';
 import { useAssigneeLabel } from './useAssigneeLabel';
 
+const ASSIGNEE_AVATAR_SIZE = 24;
+
 /** A card that opens `ticket`. */
-export default function TicketRow({ ticket, hasDraft, hasAssigneeChip = false, ...cardProps }) {
+export default function TicketRow({ ticket, hasDraft, hasAssigneeAvatar = false, ...cardProps }) {
   const { t } = useTranslation('inbox');
   const navigation = useNavigation();
   const { formatRelativeTime, formatShortRelativeTime } = useFormatters();
@@ -38,7 +40,7 @@ export default function TicketRow({ ticket, hasDraft, hasAssigneeChip = false, .
     t(`priority.${ticket.priority}`),
     t(`channel.${ticket.channel}`),
     ticket.groupName,
-    hasAssigneeChip &&
+    hasAssigneeAvatar &&
       t('common:labelledValue', { label: t('fields.assignee'), value: assigneeLabel }),
     ...ticket.tags,
     t('row.updated', {
@@ -94,10 +96,19 @@ export default function TicketRow({ ticket, hasDraft, hasAssigneeChip = false, .
                 </Text>
               </>
             )}
+            {hasAssigneeAvatar && (
+              <View style={styles.assignee}>
+                <Avatar
+                  name={ticket.assigneeName}
+                  tone={ticket.assigneeId ? undefined : 'neutral'}
+                  size={ASSIGNEE_AVATAR_SIZE}
+                />
+              </View>
+            )}
           </View>
         </View>
       </View>
-      <TicketChips ticket={ticket} assigneeLabel={hasAssigneeChip ? assigneeLabel : undefined} />
+      <TicketChips ticket={ticket} />
     </Card>
   );
 }
@@ -109,4 +120,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   lineText: { flex: 1, marginEnd: SPACING.xs },
   draft: { marginEnd: 2 },
+  // The avatar extends into the gap under its line, so the row keeps its height.
+  assignee: { marginStart: 2, marginTop: -1, marginBottom: -5 },
 });

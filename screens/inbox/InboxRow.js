@@ -6,7 +6,7 @@ import TicketRow from '../../components/ticket/TicketRow';
 import { useHasDraft } from '../../hooks/useHasDraft';
 import { useTicketActions } from './useTicketActions';
 
-function InboxRow({ ticket, hasAssigneeChip }) {
+function InboxRow({ ticket, hasAssigneeAvatar }) {
   const actions = useTicketActions(ticket);
   const hasDraft = useHasDraft(ticket.id);
 
@@ -21,7 +21,7 @@ function InboxRow({ ticket, hasAssigneeChip }) {
           disabled={isOpen}
           ticket={ticket}
           hasDraft={hasDraft}
-          hasAssigneeChip={hasAssigneeChip}
+          hasAssigneeAvatar={hasAssigneeAvatar}
           accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
           onAccessibilityAction={runAccessibilityAction}
         />

@@ -95,5 +95,5 @@ function renderRow({ item }) {
 }
 
 function renderRowWithAssignee({ item }) {
-  return <InboxRow ticket={item} hasAssigneeChip />;
+  return <InboxRow ticket={item} hasAssigneeAvatar />;
 }

@@ -54,11 +54,12 @@ test('shows the assignee of a row only under All', async () => {
   fakeApi.on('GET /tickets', createPage([ticket]));
   renderScreen(InboxScreen);
   await screen.findByText(ticket.subject);
-  expect(screen.queryByText('Hana Sato')).not.toBeOnTheScreen();
+  expect(screen.queryByText('HS', { includeHiddenElements: true })).not.toBeOnTheScreen();
 
   fireEvent.press(screen.getByRole('tab', { name: /All/ }));
 
-  expect(await screen.findByText('Hana Sato')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /Assignee.*Hana Sato/ })).toBeOnTheScreen();
+  expect(screen.getByText('HS', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 test('opens a ticket from its row', async () => {
