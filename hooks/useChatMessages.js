@@ -25,7 +25,12 @@ export function useChatMessages(chatId) {
   const messages = useMemo(() => {
     const unconfirmedMessages = outboxMessages
       .filter((message) => message.chatId === chatId && message.userId === userId)
-      .map((message) => ({ ...message, id: message.idempotencyKey, sender: 'agent' }));
+      .map((message) => ({
+        ...message,
+        id: message.idempotencyKey,
+        sender: 'agent',
+        authorId: userId,
+      }));
     return unionBy(storedMessages, unconfirmedMessages, 'idempotencyKey').reverse();
   }, [storedMessages, outboxMessages, chatId, userId]);
 

@@ -1708,6 +1708,10 @@ components:
           description: Counts from 1 in each chat.
         sender:
           $ref: '#/components/schemas/ChatSender'
+        authorId:
+          type: string
+          format: uuid
+          description: The agent's user id. Absent from a visitor's message, and never sent to a visitor.
         authorName:
           type: string
           description: The agent's name. Empty for the visitor.

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button';
 import MessageBubble from '../../../components/thread/MessageBubble';
 import { useChatOutbox } from '../../../hooks/useChatOutbox';
+import { useCurrentUserId } from '../../../hooks/useCurrentUser';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useJoinDetails } from '../../../hooks/useJoinDetails';
 import { removeOutboxMessage } from '../../../store/chatOutboxStore';
@@ -14,7 +15,8 @@ export default function ChatMessage({ message, visitorName, canRetry }) {
   const joinDetails = useJoinDetails();
   const { retryMessage } = useChatOutbox();
   const isOutgoing = message.sender === 'agent';
-  const authorName = isOutgoing ? message.authorName : visitorName || t('visitor.anonymous');
+  const agentName = useCurrentUserId() === message.authorId ? t('ticket:you') : message.authorName;
+  const authorName = isOutgoing ? agentName : visitorName || t('visitor.anonymous');
 
   return (
     <View>

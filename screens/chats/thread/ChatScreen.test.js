@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '../../../navigation/navigationRef';
+import { USER } from '../../../test/account';
 import { setAppState } from '../../../test/appState';
 import { createChat, createChatMessage, renderWithChatEffects } from '../../../test/chatFixtures';
 import { fakeApi } from '../../../test/fakeApi';
@@ -15,10 +16,10 @@ function serveMessages(items) {
   fakeApi.on('GET /chats/chat-1/messages', { items, nextCursor: null });
 }
 
-async function renderChat(chat = createChat()) {
+async function renderChat(chat = createChat(), messages = [QUESTION]) {
   fakeApi.on('GET /chats/chat-1', chat);
   fakeApi.on('POST /chats/chat-1/read', chat);
-  serveMessages([QUESTION]);
+  serveMessages(messages);
   renderWithChatEffects(ChatScreen, { params: { chatId: 'chat-1' } });
   await screen.findByText(QUESTION.body);
 }
@@ -54,6 +55,21 @@ function advanceTime(milliseconds) {
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
+
+test.each([
+  [USER.id, /^You · /],
+  ['other-user', /^Hana Sato · /],
+])('captions a message by %s with %s', async (authorId, expectedCaption) => {
+  const reply = createChatMessage(2, 'We do.', {
+    sender: 'agent',
+    authorId,
+    authorName: 'Hana Sato',
+  });
+
+  await renderChat(createChat(), [QUESTION, reply]);
+
+  expect(screen.getByText(expectedCaption)).toBeOnTheScreen();
+});
 
 describe('sending', () => {
   test('shows a message before the server confirms it', async () => {

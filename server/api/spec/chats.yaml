@@ -238,6 +238,10 @@ components:
         chatId: { type: string, format: uuid }
         sequence: { type: integer, description: Counts from 1 in each chat. }
         sender: { $ref: '#/components/schemas/ChatSender' }
+        authorId:
+          type: string
+          format: uuid
+          description: The agent's user id. Absent from a visitor's message, and never sent to a visitor.
         authorName: { type: string, description: The agent's name. Empty for the visitor. }
         body: { type: string }
         idempotencyKey: { type: string }

@@ -131,7 +131,7 @@ func (s *Service) appendMessage(ctx context.Context, chat store.Chat, parameters
 	}
 	message := buildMessage(row)
 	s.Events.Publish(ctx, getAgentRoom(chat), EventMessage, message)
-	s.Events.Publish(ctx, event.GetVisitorRoom(chat.VisitorID), EventMessage, message)
+	s.Events.Publish(ctx, event.GetVisitorRoom(chat.VisitorID), EventMessage, removeAuthorID(message))
 	s.publishChat(ctx, getAgentRoom(chat), EventChatUpdated, chat)
 	return message, nil
 }

@@ -38,6 +38,30 @@ func TestMessagesAreListedInOrder(t *testing.T) {
 	assert.Equal(t, []string{"Do you ship to Spain?", "We do.", "Thanks"}, listBodies(messages))
 }
 
+func TestAgentMessageHasItsAuthorID(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	agent := f.addOnlineAgent("Sam Rivera", 4)
+	started := f.startVisitorChat()
+
+	message := sendAgentMessage(agent.Connect(), started.id, "We do.")
+
+	assert.Equal(t, &agent.User.ID, message.AuthorID)
+}
+
+func TestVisitorReceivesNoAuthorID(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	started, agentSocket := f.startActiveChat()
+	testserver.WaitForEvent[api.ChatMessage](started.Socket, "chat:message")
+
+	expected := sendAgentMessage(agentSocket, started.id, "We do.")
+
+	expected.AuthorID = nil
+	assert.Equal(t, expected, testserver.WaitForEvent[api.ChatMessage](started.Socket, "chat:message"))
+	assert.Contains(t, started.SyncSession().Messages, expected)
+}
+
 func TestRetriedAgentMessageIsStoredOnce(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

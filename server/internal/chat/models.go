@@ -77,11 +77,18 @@ func buildMessage(row store.ChatMessage) api.ChatMessage {
 		ChatID:         row.ChatID,
 		Sequence:       row.Sequence,
 		Sender:         getSender(row.AuthorID),
+		AuthorID:       row.AuthorID,
 		AuthorName:     row.AuthorName,
 		Body:           row.Body,
 		IdempotencyKey: row.IdempotencyKey,
 		CreatedAt:      row.CreatedAt,
 	}
+}
+
+// removeAuthorID returns message as a visitor receives it.
+func removeAuthorID(message api.ChatMessage) api.ChatMessage {
+	message.AuthorID = nil
+	return message
 }
 
 // findClosure returns nil during working hours.

@@ -77,6 +77,9 @@ func (s *Service) GetVisitorSession(ctx context.Context, visitor VisitorIdentity
 	if err == nil && session.State.Chat != nil {
 		session.Messages, err = s.ListMessages(ctx, visitor.WorkspaceID, session.State.Chat.ID)
 	}
+	for index, message := range session.Messages {
+		session.Messages[index] = removeAuthorID(message)
+	}
 	return session, err
 }
 
