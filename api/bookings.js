@@ -11,6 +11,12 @@ export async function listBookings(range) {
   return data.items;
 }
 
+/** @returns {Promise<Schemas['Booking'][]>} */
+export async function listUpcomingBookings(customerId) {
+  const { data } = await apiClient.get('/bookings/upcoming', { params: { customerId } });
+  return data.items;
+}
+
 /** @returns {Promise<Schemas['Slot'][]>} */
 export async function listSlots() {
   const { data } = await apiClient.get('/bookings/slots');

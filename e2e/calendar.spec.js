@@ -91,6 +91,21 @@ test("the customer page books with the agent's last link", async ({ page, calend
   expect(await calendar.listBookings()).toHaveLength(2);
 });
 
+test('a meeting booked from the customer page appears there and opens its day', async ({
+  page,
+  calendar,
+}) => {
+  await getButton(page, /Maya Okafor/).click();
+  await page.getByText('Book meeting').click();
+  await getOption(page, calendar.today.clone().add(1, 'day').format(DAY_LABEL_FORMAT)).click();
+  await getOption(page, '2:00 PM').click();
+  await getButton(page, /^Book .*2:00 PM/).click();
+
+  await page.getByTestId('customer-history').getByText('2:00 – 2:30 PM').click();
+
+  await expect(page.getByRole('heading', { name: 'Tomorrow' })).toBeVisible();
+});
+
 test('rescheduling moves the meeting and updates the invitation', async ({ page, calendar }) => {
   await getButton(page, 'Reschedule').click();
   await getOption(page, '3:00 PM').click();

@@ -2,5 +2,11 @@ import { useWorkspaceKey } from './useWorkspaceKey';
 
 export function useBookingKeys() {
   const all = [...useWorkspaceKey(), 'bookings'];
-  return { all, weeks: [...all, 'week'], slots: [...all, 'slots'], defaults: [...all, 'defaults'] };
+  return {
+    all,
+    weeks: [...all, 'week'],
+    upcoming: [...all, 'upcoming'],
+    slots: [...all, 'slots'],
+    defaults: [...all, 'defaults'],
+  };
 }

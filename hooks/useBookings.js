@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { getBookingDefaults, listBookings, listSlots } from '../api/bookings';
+import { getBookingDefaults, listBookings, listSlots, listUpcomingBookings } from '../api/bookings';
 import { addDays, DAYS_PER_WEEK, getStartOfDay } from '../utils/calendarDays';
 import { useBookingKeys } from './useBookingKeys';
 
@@ -14,6 +14,14 @@ export function useWeekBookings(firstDay, timeZone) {
   return useQuery({
     queryKey: [...useBookingKeys().weeks, range],
     queryFn: () => listBookings(range),
+    meta: { persist: true },
+  });
+}
+
+export function useUpcomingBookings(customerId) {
+  return useQuery({
+    queryKey: [...useBookingKeys().upcoming, customerId],
+    queryFn: () => listUpcomingBookings(customerId),
     meta: { persist: true },
   });
 }

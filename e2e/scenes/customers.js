@@ -1,8 +1,15 @@
 import { openScreen, setOffline } from '../support/app';
 import { addCustomer, getTicketRows } from '../support/inbox';
-import { failRequests, holdRequests } from '../support/network';
+import { failRequests, holdRequests, stubResponse } from '../support/network';
 
 const CUSTOMER_PATH_PATTERN = /^\/customers\//;
+const BOOKINGS_PATH = '/bookings/upcoming';
+const DAY_MS = 24 * 60 * 60_000;
+
+function createBooking(dayOffset) {
+  const day = new Date(Date.now() + dayOffset * DAY_MS).toISOString().slice(0, 10);
+  return { id: day, startsAt: `${day}T19:00:00Z`, endsAt: `${day}T19:30:00Z` };
+}
 
 function openList({ page }) {
   return openScreen(page, 'Customers');
@@ -53,6 +60,16 @@ export default [
     },
   },
   { name: 'detail', show: openRequester },
+  {
+    name: 'detail-meetings',
+    prepare: ({ page }) => stubResponse(page, BOOKINGS_PATH, { items: [1, 6].map(createBooking) }),
+    show: openRequester,
+  },
+  {
+    name: 'detail-meetings-error',
+    prepare: ({ page }) => failRequests(page, BOOKINGS_PATH),
+    show: openRequester,
+  },
   {
     name: 'detail-loading',
     isLoading: true,

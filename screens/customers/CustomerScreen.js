@@ -8,6 +8,7 @@ import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import SectionLabel from '../../components/SectionLabel';
 import SkeletonCard from '../../components/SkeletonCard';
+import { useUpcomingBookings } from '../../hooks/useBookings';
 import { useCustomer } from '../../hooks/useCustomer';
 import { useCustomerTickets } from '../../hooks/useCustomerTickets';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -17,6 +18,7 @@ import ContactRows from './ContactRows';
 import CustomerActions from './CustomerActions';
 import CustomerFormSheet from './CustomerFormSheet';
 import CustomerIdentity from './CustomerIdentity';
+import UpcomingMeetings from './UpcomingMeetings';
 
 export default function CustomerScreen({ route }) {
   const { customerId } = route.params;
@@ -25,6 +27,7 @@ export default function CustomerScreen({ route }) {
   const [isEditing, setIsEditing] = useState(false);
   const customerQuery = useCustomer(customerId);
   const { query: ticketsQuery, reloadFromTop } = useCustomerTickets(customerId);
+  const bookingsQuery = useUpcomingBookings(customerId);
   const customer = customerQuery.data;
 
   // Keeps `ticketCount` current.
@@ -58,11 +61,14 @@ export default function CustomerScreen({ route }) {
       <QueryList
         testID="customer-history"
         query={ticketsQuery}
-        onRefresh={() => Promise.all([customerQuery.refetch(), reloadFromTop()])}
+        onRefresh={() =>
+          Promise.all([customerQuery.refetch(), bookingsQuery.refetch(), reloadFromTop()])
+        }
         header={
           <>
             <ContactRows customer={customer} />
             <CustomerActions customerId={customerId} />
+            <UpcomingMeetings query={bookingsQuery} />
             {customer.ticketCount > 0 && (
               <SectionLabel>
                 {t('history.ticketCount', { count: customer.ticketCount })}

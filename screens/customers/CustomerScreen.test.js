@@ -1,13 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { BOOKING_TEST_TIME, createBooking } from '../../test/bookingFixtures';
 import { createErrorResponse, fakeApi } from '../../test/fakeApi';
 import { getCurrentRoute, renderScreen, setOffline } from '../../test/render';
 import { createCustomer, createPage, createTicket } from '../../test/ticketFixtures';
 import CustomerScreen from './CustomerScreen';
 
 const PATCH_ROUTE = 'PATCH /customers/customer-1';
+const BOOKINGS_ROUTE = 'GET /bookings/upcoming';
 
-async function renderCustomer() {
+async function renderCustomer(bookingsResponse = createPage([])) {
+  fakeApi.on(BOOKINGS_ROUTE, bookingsResponse);
   fakeApi.on('GET /customers/customer-1', createCustomer({ ticketCount: 2 }));
   fakeApi.on('GET /customers/customer-1/tickets', ({ params }) =>
     params.cursor
@@ -87,4 +90,41 @@ test('a refused phone number keeps the input and shows the reason', async () => 
 
   expect(await screen.findByText(/Enter a phone number with digits/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Phone')).toHaveDisplayValue('ask reception');
+});
+
+describe('upcoming meetings', () => {
+  const THURSDAY_BOOKING = createBooking({ startsAt: '2027-01-14T13:00:00Z' });
+
+  beforeEach(() => jest.useFakeTimers({ now: BOOKING_TEST_TIME }));
+  afterEach(() => jest.useRealTimers());
+
+  test('a meeting opens Calendar on its day', async () => {
+    await renderCustomer(createPage([THURSDAY_BOOKING]));
+
+    fireEvent.press(await screen.findByRole('button', { name: /Thu, Jan 14/ }));
+
+    expect(getCurrentRoute()).toEqual({
+      name: 'Tabs',
+      params: { screen: 'Calendar', params: { day: '2027-01-14' } },
+    });
+  });
+
+  test('a meeting that has ended is not listed', async () => {
+    const endedBooking = createBooking({ id: 'ended', startsAt: '2027-01-12T09:00:00Z' });
+
+    await renderCustomer(createPage([endedBooking, THURSDAY_BOOKING]));
+
+    await screen.findByText('Thu, Jan 14');
+    expect(screen.queryByText('Tue, Jan 12')).toBeNull();
+  });
+
+  test('Retry loads them after a failure', async () => {
+    await renderCustomer(createErrorResponse(429, 'rate_limited'));
+    await screen.findByText('Your meetings couldn’t be loaded.');
+    fakeApi.on(BOOKINGS_ROUTE, createPage([THURSDAY_BOOKING]));
+
+    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+    expect(await screen.findByText('Thu, Jan 14')).toBeOnTheScreen();
+  });
 });

@@ -37,6 +37,22 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Booking' }
         default: { $ref: '#/components/responses/Failure' }
+  /bookings/upcoming:
+    get:
+      operationId: listUpcomingBookings
+      summary: List the agent's own bookings with one customer that have not ended
+      parameters:
+        - name: customerId
+          in: query
+          required: true
+          schema: { type: string, format: uuid }
+      responses:
+        '200':
+          description: The bookings, without cancelled ones, by start time.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BookingList' }
+        default: { $ref: '#/components/responses/Failure' }
   /bookings/slots:
     get:
       operationId: listSlots

@@ -4,6 +4,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"github.com/covedesk/covedesk/server/api"
@@ -48,6 +49,10 @@ func (c calendar) rescheduleBooking(booking api.Booking, startsAt time.Time) tes
 
 func (c calendar) cancelBooking(booking api.Booking, reason string) testserver.Response {
 	return c.agent.Post("/bookings/"+booking.ID.String()+"/cancel", api.BookingCancellation{Reason: reason})
+}
+
+func (c calendar) listUpcomingBookings(customerID uuid.UUID) []api.Booking {
+	return testserver.Decode[api.BookingList](c.agent.Get("/bookings/upcoming?customerId=" + customerID.String())).Items
 }
 
 func (c calendar) listBookings(query string) []api.Booking {

@@ -30,11 +30,18 @@ func (s *Service) ListBookings(ctx context.Context, actor identity.Actor, parame
 	if err != nil {
 		return nil, fmt.Errorf("list bookings of agent %s: %w", actor.UserID, err)
 	}
-	bookings := make([]api.Booking, len(rows))
-	for index, row := range rows {
-		bookings[index] = convertBooking(row)
+	return convertBookings(rows), nil
+}
+
+// ListUpcomingBookings returns the actor's bookings with a customer that are not cancelled and have not ended.
+func (s *Service) ListUpcomingBookings(ctx context.Context, actor identity.Actor, customerID uuid.UUID) ([]api.Booking, error) {
+	rows, err := s.queries.ListUpcomingBookings(ctx, store.ListUpcomingBookingsParams{
+		WorkspaceID: actor.WorkspaceID, AgentID: actor.UserID, CustomerID: customerID, StartsAfter: s.Clock.Now().Add(-SlotDuration),
+	})
+	if err != nil {
+		return nil, fmt.Errorf("list bookings of agent %s with customer %s: %w", actor.UserID, customerID, err)
 	}
-	return bookings, nil
+	return convertBookings(rows), nil
 }
 
 func (s *Service) resolveRange(ctx context.Context, actor identity.Actor, parameters api.ListBookingsParams) (schedule.Interval, error) {
@@ -70,6 +77,14 @@ func (s *Service) getBooking(ctx context.Context, actor identity.Actor, bookingI
 		return row, apperror.NewNotFound("booking", bookingID)
 	}
 	return row, err
+}
+
+func convertBookings(rows []store.BookingDetail) []api.Booking {
+	bookings := make([]api.Booking, len(rows))
+	for index, row := range rows {
+		bookings[index] = convertBooking(row)
+	}
+	return bookings
 }
 
 func convertBooking(row store.BookingDetail) api.Booking {

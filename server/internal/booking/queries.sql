@@ -9,6 +9,13 @@ SELECT * FROM booking_details
 WHERE workspace_id = @workspace_id AND agent_id = @agent_id AND starts_at >= @range_start AND starts_at < @range_end
 ORDER BY starts_at, id;
 
+-- name: ListUpcomingBookings :many
+-- Slots end 14 days ahead, so the scan of bookings_calendar_index is short without customer_id.
+SELECT * FROM booking_details
+WHERE workspace_id = @workspace_id AND agent_id = @agent_id AND customer_id = @customer_id
+  AND starts_at > @starts_after AND status <> 'cancelled'
+ORDER BY starts_at;
+
 -- name: GetBooking :one
 SELECT * FROM booking_details WHERE workspace_id = @workspace_id AND agent_id = @agent_id AND id = @id;
 

@@ -9,6 +9,11 @@ func (h *handlers) ListBookings(ctx context.Context, request ListBookingsRequest
 	return ListBookings200JSONResponse{Items: bookings}, err
 }
 
+func (h *handlers) ListUpcomingBookings(ctx context.Context, request ListUpcomingBookingsRequestObject) (ListUpcomingBookingsResponseObject, error) {
+	bookings, err := h.Bookings.ListUpcomingBookings(ctx, getActor(ctx), request.Params.CustomerID)
+	return ListUpcomingBookings200JSONResponse{Items: bookings}, err
+}
+
 func (h *handlers) ListSlots(ctx context.Context, _ ListSlotsRequestObject) (ListSlotsResponseObject, error) {
 	slots, err := h.Bookings.ListFreeSlots(ctx, getActor(ctx))
 	return ListSlots200JSONResponse{Items: slots}, err
