@@ -97,3 +97,13 @@ func TestCancelReasonIsNotEmailed(t *testing.T) {
 	cancellation := c.WaitForEmail(booking.Customer.Email)
 	assert.NotContains(t, cancellation.Text+cancellation.HTML+cancellation.Calendar, "Unpaid invoices")
 }
+
+// A dark mail client puts its own background behind an element that sets none, and may drop the body tag.
+func TestInvitationSetsABackgroundWithItsTextColor(t *testing.T) {
+	t.Parallel()
+	c := startCalendar(t)
+
+	booking := c.agent.CreateBooking(noon)
+
+	assert.Regexp(t, `<div [^>]*background-color: #ffffff; color: #14253a`, c.WaitForEmail(booking.Customer.Email).HTML)
+}

@@ -3,10 +3,11 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta name="color-scheme" content="light" />
     <title>{{.Subject}}</title>
   </head>
-  <body>
-    <div dir="{{.Direction}}" style="max-width: 600px; padding: 8px; font-family: -apple-system, 'Segoe UI', Roboto, Arial, sans-serif; font-size: 16px; line-height: 1.5; color: #14253a">
+  <body style="background-color: #ffffff">
+    <div dir="{{.Direction}}" style="max-width: 600px; padding: 16px; font-family: -apple-system, 'Segoe UI', Roboto, Arial, sans-serif; font-size: 16px; line-height: 1.5; background-color: #ffffff; color: #14253a">
       {{with .Heading}}
       <h1 style="margin: 0 0 16px; padding-top: 16px; border-top: 4px solid #137f9c; font-size: 22px; color: #183a5d">{{.}}</h1>
       {{end}}
