@@ -157,6 +157,20 @@ test('sends a heartbeat from a page that is left alone', async ({ page, workspac
   expect(frame.payload).toContain('/dev/site/pricing"');
 });
 
+test("a visitor's message has the app's outgoing color in the dark theme", async ({
+  page,
+  workspace,
+}) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+
+  await startChat(page, workspace, 'Hello');
+
+  await expect(page.getByRole('log').getByText('Hello')).toHaveCSS(
+    'background-color',
+    'rgb(17, 88, 111)',
+  );
+});
+
 test.describe('in an Arabic browser', () => {
   test.use({ locale: 'ar-EG' });
 
@@ -166,5 +180,15 @@ test.describe('in an Arabic browser', () => {
     await page.getByRole('button', { name: 'تحدّث معنا' }).click();
 
     await expect(page.getByRole('dialog')).toHaveCSS('direction', 'rtl');
+  });
+
+  test('separates the author from the time with a comma', async ({ page, workspace }) => {
+    await page.goto(getDemoSiteUrl(workspace));
+    await page.getByRole('button', { name: 'تحدّث معنا' }).click();
+
+    await page.getByRole('dialog').getByRole('textbox').fill('مرحبًا');
+    await page.keyboard.press('Enter');
+
+    await expect(page.getByRole('log')).toContainText(/، \p{Nd}/u);
   });
 });

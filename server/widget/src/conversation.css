@@ -30,8 +30,8 @@
 }
 
 .visitor .bubble {
-  background: var(--primary);
-  color: var(--on-primary);
+  background: var(--outgoing-bubble);
+  color: var(--on-outgoing-bubble);
 }
 
 .caption {

@@ -16,6 +16,8 @@ function createBodyNodes(body) {
 
 export function createMessageList({ config, conversation, translate }) {
   const timeFormat = new Intl.DateTimeFormat(config.locale, { timeStyle: 'short' });
+  // A middle dot looks like the Arabic-Indic digit zero.
+  const separator = config.locale === 'ar' ? '، ' : ' · ';
   const greeting = createElement('p', { class: 'bubble' });
   const greetingRow = createElement('div', { class: 'message agent' }, greeting);
   const log = createElement('div', { class: 'messages', role: 'log' });
@@ -24,7 +26,7 @@ export function createMessageList({ config, conversation, translate }) {
   function getCaption({ id, errorCode, authorName, createdAt }) {
     if (id) {
       const name = authorName || translate('you');
-      return `\u2068${name}\u2069 · ${timeFormat.format(new Date(createdAt))}`;
+      return `\u2068${name}\u2069${separator}${timeFormat.format(new Date(createdAt))}`;
     }
     if (errorCode) {
       return translate(errorCode === 'rate_limited' ? 'rateLimited' : 'notSent');

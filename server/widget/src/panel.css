@@ -29,6 +29,8 @@
   --primary: #183a5d;
   --on-primary: #fff;
   --link: #0b6e8a;
+  --outgoing-bubble: #183a5d;
+  --on-outgoing-bubble: #fff;
   --accent: #f8c009;
   --on-accent: #14253a;
   --danger: #b91c1c;
@@ -61,6 +63,7 @@
     --primary: #5ad7e8;
     --on-primary: #08202f;
     --link: #5ad7e8;
+    --outgoing-bubble: #11586f;
     --danger: #fca5a5;
     --warning-surface: #3d3110;
     --warning: #f9d971;
