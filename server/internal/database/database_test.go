@@ -5,6 +5,7 @@ import (
 	"errors"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -87,6 +88,18 @@ func TestCommitCallbackDoesNotRunAfterRollback(t *testing.T) {
 
 	require.ErrorIs(t, err, errRollback)
 	assert.False(t, hasRun)
+}
+
+func TestOptionalUUIDSurvivesRoundTrip(t *testing.T) {
+	t.Parallel()
+	db := testdatabase.Open(t)
+	for _, expected := range []*uuid.UUID{nil, new(uuid.Nil), new(uuid.New())} {
+		var actual *uuid.UUID
+
+		require.NoError(t, db.QueryRow(t.Context(), "SELECT $1::uuid", expected).Scan(&actual))
+
+		assert.Equal(t, expected, actual)
+	}
 }
 
 func TestConnectErrorNamesServiceAddressAndVariableOnOneLine(t *testing.T) {

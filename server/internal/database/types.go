@@ -2,6 +2,7 @@ package database
 
 import (
 	"context"
+	"encoding"
 	"time"
 
 	"github.com/google/uuid"
@@ -16,22 +17,34 @@ func registerTypes(_ context.Context, connection *pgx.Conn) error {
 	return nil
 }
 
-// uuidCodec copies a binary value into a uuid.UUID. By default pgx formats it as text for UUID.Scan to parse.
+// uuidCodec copies the bytes of a uuid.UUID. By default pgx goes through the text of UUID.Value and UUID.Scan.
 type uuidCodec struct {
 	pgtype.UUIDCodec
 }
 
+func (c uuidCodec) PlanEncode(types *pgtype.Map, oid uint32, format int16, value any) pgtype.EncodePlan {
+	if _, hasBytes := value.(encoding.BinaryMarshaler); hasBytes && format == pgtype.BinaryFormatCode {
+		return uuidCopyPlan{}
+	}
+	return c.UUIDCodec.PlanEncode(types, oid, format, value)
+}
+
 func (c uuidCodec) PlanScan(types *pgtype.Map, oid uint32, format int16, target any) pgtype.ScanPlan {
 	if _, isUUID := target.(*uuid.UUID); isUUID && format == pgtype.BinaryFormatCode {
-		return uuidScanPlan{}
+		return uuidCopyPlan{}
 	}
 	return c.UUIDCodec.PlanScan(types, oid, format, target)
 }
 
-type uuidScanPlan struct{}
+type uuidCopyPlan struct{}
+
+func (uuidCopyPlan) Encode(value any, buffer []byte) ([]byte, error) {
+	encoded, err := value.(encoding.BinaryMarshaler).MarshalBinary()
+	return append(buffer, encoded...), err
+}
 
 // Scan leaves target unchanged for NULL, as UUID.Scan does.
-func (uuidScanPlan) Scan(source []byte, target any) error {
+func (uuidCopyPlan) Scan(source []byte, target any) error {
 	copy(target.(*uuid.UUID)[:], source)
 	return nil
 }
