@@ -30,6 +30,9 @@ sql:
               go_type: { import: time, type: Time, pointer: true },
             }
           - { db_type: pg_catalog.int4, go_type: int }
+          # sqlc does not infer that a sub-select can be NULL.
+          - { column: ticket_details.group_name, go_type: { type: string, pointer: true } }
+          - { column: ticket_details.assignee_name, go_type: { type: string, pointer: true } }
   - engine: postgresql
     schema: migrations
     queries: internal/workspace

@@ -26,9 +26,10 @@ const (
 	maximumTrigramCount = 20
 )
 
-const selectPage = `SELECT * FROM {view} WHERE id = ANY (ARRAY({ids})) ORDER BY {order}`
-
-const selectListedIDs = `SELECT id FROM {table} WHERE {condition} ORDER BY {order} LIMIT {limit}`
+const (
+	selectPage       = `SELECT * FROM {view} WHERE {condition} ORDER BY {order} LIMIT {limit}`
+	selectSearchPage = `SELECT * FROM {view} WHERE id = ANY (ARRAY(` + selectMatchingIDs + `)) ORDER BY {order}`
+)
 
 // A frequent word fills the page from the list's leading rows. If it does not and the list has more rows, the
 // search index is read. That index returns matches in no order, so it is read one segment at a time until the
@@ -61,7 +62,7 @@ WHERE (SELECT count(*) FROM leading_matches) < {limit}
 // Table describes a table with the columns id, workspace_id and search_text, and an index on build_search_keys.
 type Table struct {
 	Name string
-	// View has the columns of the result.
+	// View has the columns of the result, which include those of each condition and of Order.
 	View string
 	// Order is an ORDER BY list that an index of the table provides.
 	Order string
@@ -87,10 +88,7 @@ func (t Table) NewList(condition, segments string) List {
 		"{table}", t.Name, "{view}", t.View, "{order}", t.Order, "{rowSegment}", t.RowSegment, "{condition}", condition,
 		"{segments}", segments, "{limit}", strconv.Itoa(PageSize+1), "{scanLimit}", strconv.Itoa(scanLimit),
 	)
-	buildSQL := func(selectIDs string) string {
-		return replacer.Replace(strings.Replace(selectPage, "{ids}", selectIDs, 1))
-	}
-	return List{pageSQL: buildSQL(selectListedIDs), searchSQL: buildSQL(selectMatchingIDs)}
+	return List{pageSQL: replacer.Replace(selectPage), searchSQL: replacer.Replace(selectSearchPage)}
 }
 
 // BuildStatement selects the first rows that contain every word of searchText. A search needs the argument workspace_id.
