@@ -24,8 +24,8 @@ func (s *Service) ListTickets(ctx context.Context, actor identity.Actor, paramet
 	if err != nil || parameters.Cursor != "" {
 		return page, err
 	}
-	counts, err := s.GetCounts(ctx, actor.WorkspaceID)
-	page.Counts = &api.TicketCounts{Mine: counts.ByAssignee[actor.UserID.String()], Unassigned: counts.Unassigned, All: counts.All}
+	counts, err := s.GetInboxCounts(ctx, actor)
+	page.Counts = &counts
 	return page, err
 }
 
@@ -41,7 +41,13 @@ func (s *Service) ListCustomerTickets(ctx context.Context, actor identity.Actor,
 	return s.selectPage(ctx, actor, statement)
 }
 
-// GetCounts returns the numbers of unresolved tickets.
+// GetInboxCounts returns the number of unresolved tickets under each of the actor's filters.
+func (s *Service) GetInboxCounts(ctx context.Context, actor identity.Actor) (api.TicketCounts, error) {
+	row, err := s.queries.GetInboxCounts(ctx, store.GetInboxCountsParams{WorkspaceID: actor.WorkspaceID, UserID: actor.UserID})
+	return api.TicketCounts(row), err
+}
+
+// GetCounts returns the numbers of unresolved tickets for every assignee.
 func (s *Service) GetCounts(ctx context.Context, workspaceID uuid.UUID) (api.WorkspaceTicketCounts, error) {
 	rows, err := s.queries.ListTicketCounts(ctx, workspaceID)
 	if err != nil {

@@ -50,6 +50,12 @@ WHERE workspace_id = @workspace_id AND id = @id AND sqlc.arg(user_id)::uuid <> A
 -- name: ListTicketCounts :many
 SELECT assignee_id, unresolved_count FROM ticket_counts WHERE workspace_id = @workspace_id AND unresolved_count > 0;
 
+-- name: GetInboxCounts :one
+SELECT coalesce(sum(unresolved_count), 0)::integer AS "all",
+  coalesce(sum(unresolved_count) FILTER (WHERE assignee_id = sqlc.arg(user_id)::uuid), 0)::integer AS mine,
+  coalesce(sum(unresolved_count) FILTER (WHERE assignee_id IS NULL), 0)::integer AS unassigned
+FROM ticket_counts WHERE workspace_id = @workspace_id;
+
 -- name: ListFrequentTags :many
 SELECT tag::text FROM (
   SELECT unnest(leading_tickets.tags) AS tag FROM (
