@@ -16,8 +16,9 @@ import (
 )
 
 const (
-	workerCount      = 6
-	taskPollInterval = 100 * time.Millisecond
+	workerCount = 6
+	// Tasks that arrive between two polls start together, and compete with requests for the CPU.
+	taskPollInterval = 25 * time.Millisecond
 	periodicTimeout  = 10 * time.Minute
 	// Jobs that start together would each open a database connection.
 	jobStartInterval = 30 * time.Millisecond
